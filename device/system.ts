@@ -1,0 +1,10 @@
+export type Haptic = 'press' | 'success' | 'error';
+
+export interface System {
+  version: string;
+  decimalMark: '.' | ',';
+  haptic(kind: Haptic): void;
+  /** Opens the share sheet. Whether the file went anywhere can't be known. */
+  share(file: { uri: string; name: string; mime: string }): Promise<void>;
+  onVisibilityChange(listener: (isVisible: boolean) => void): () => void;
+}

@@ -1,0 +1,96 @@
+// The walk that the phone and the export verifier share. Records are checked in order for link,
+// value, media and signature; then the end of the chain; then the schema chain. The first failure counts.
+
+import { type Failure, SCHEMA_FAILURE } from '@/proof/failure';
+import { linkOrValueFault, type Place } from '@/proof/record';
+import { isWholeSchemaChain, schemaAt, type SchemaVersion, soundSchemas } from '@/proof/schema';
+import { type Checker, isSigned } from '@/proof/statement';
+import { isMediaType } from '@/types/column';
+import type { SealedRecord } from '@/types/record';
+
+/** What a trusted source, an anchor or a manifest, says that a table holds. */
+export interface Claim {
+  databaseId: string;
+  first: Place;
+  lastSeq: number;
+  lastHash: string;
+  schemaHash: string;
+}
+
+/** What is found there. None of it is trusted. */
+export interface Evidence {
+  schemas: readonly unknown[];
+  /** The records in order, a few hundred at a time. A batch's signatures are checked side by side. */
+  batches: AsyncIterable<readonly unknown[]> | Iterable<readonly unknown[]>;
+  isMediaIntact(sha256: string): Promise<boolean>;
+  /** Receives every record that has passed, in order, with the sound schema versions. */
+  onSound?(records: SealedRecord[], schemas: SchemaVersion[]): void | Promise<void>;
+}
+
+/** A batch that is checked but for its signatures. `records` ends before `failure`. */
+interface Batch {
+  records: SealedRecord[];
+  signatures: Promise<boolean[]>;
+  failure: Failure | null;
+}
+
+export async function verifyChain(claim: Claim, evidence: Evidence, checker: Checker): Promise<Failure | null> {
+  // Read first, since only signed versions may say which columns hold files.
+  const schemas = await soundSchemas(evidence.schemas, claim.first.tableId, checker);
+  const mediaSchemas = schemas.map((version) => ({
+    ...version,
+    columns: version.columns.filter((column) => isMediaType(column.type)),
+  }));
+  const next = { ...claim.first };
+
+  async function begin(candidates: readonly unknown[]): Promise<Batch> {
+    const records: SealedRecord[] = [];
+    let failure: Failure | null = null;
+    for (const candidate of candidates) {
+      const record = candidate as SealedRecord;
+      let reason = next.seq > claim.lastSeq ? 'link' : linkOrValueFault(candidate, next, checker);
+      for (const { id } of schemaAt(mediaSchemas, next.seq)?.columns ?? []) {
+        if (reason || record.values[id] === undefined) continue;
+        const sha256 = record.values[id];
+        if (typeof sha256 !== 'string' || !(await evidence.isMediaIntact(sha256))) reason = 'media';
+      }
+      if (reason) {
+        failure = wrongEnd() ?? { seq: next.seq, reason };
+        break;
+      }
+      records.push(record);
+      next.seq += 1;
+      next.prevHash = record.hash;
+    }
+    const signatures = Promise.all(records.map((record) => isSigned(record, checker)));
+    // `finish` meets any rejection, unless an earlier failure has ended the walk.
+    signatures.catch(() => undefined);
+    return { records, signatures, failure };
+  }
+
+  async function finish({ records, signatures, failure }: Batch): Promise<Failure | null> {
+    const forged = records[(await signatures).indexOf(false)];
+    if (forged) return { seq: forged.seq, reason: 'signature' };
+    await evidence.onSound?.(records, schemas);
+    return failure;
+  }
+
+  function wrongEnd(): Failure | null {
+    const isAtEnd = next.seq > claim.lastSeq;
+    return isAtEnd && next.prevHash !== claim.lastHash ? { seq: claim.lastSeq, reason: 'link' } : null;
+  }
+
+  // One batch is read and hashed while the signatures of the one before are on other threads.
+  let pending = await begin([]);
+  for await (const candidates of evidence.batches) {
+    const batch = await begin(candidates);
+    const failure = await finish(pending);
+    if (failure) return failure;
+    pending = batch;
+    if (batch.failure) break;
+  }
+  const failure = (await finish(pending)) ?? wrongEnd();
+  if (failure) return failure;
+  if (next.seq <= claim.lastSeq) return { seq: next.seq, reason: 'link' };
+  return isWholeSchemaChain(schemas, { ...claim, count: evidence.schemas.length }) ? null : SCHEMA_FAILURE;
+}

@@ -1,0 +1,78 @@
+// A record is a statement of {tableId, seq, createdAt, values, source, supersedes, voids, prevHash}
+// plus `id`: the first 16 bytes of its hash as a UUID of version 8.
+
+import { type Checker, hashesTo, isSigned, seal, type Sealer } from '@/proof/statement';
+import { type RecordPayload, type SealedRecord, SOURCES, type Source } from '@/types/record';
+import { isObject } from '@/utils/json';
+
+const RECORD_KEY_COUNT = 11;
+
+function idOf(hash: string): string {
+  const variant = '89ab'[parseInt(hash.charAt(16), 16) & 3];
+  return `${hash.slice(0, 8)}-${hash.slice(8, 12)}-8${hash.slice(13, 16)}-${variant}${hash.slice(17, 20)}-${hash.slice(20, 32)}`;
+}
+
+function payloadOf(record: RecordPayload): RecordPayload {
+  const { createdAt, prevHash, seq, source, supersedes, tableId, values, voids } = record;
+  return { createdAt, prevHash, seq, source, supersedes, tableId, values, voids };
+}
+
+export async function sealRecord(payload: RecordPayload, sealer: Sealer): Promise<SealedRecord> {
+  const statement = await seal(payloadOf(payload), sealer);
+  return { id: idOf(statement.hash), ...statement };
+}
+
+function hasRecordShape(candidate: unknown): candidate is SealedRecord {
+  return (
+    isObject(candidate) &&
+    Object.keys(candidate).length === RECORD_KEY_COUNT &&
+    typeof candidate.id === 'string' &&
+    typeof candidate.tableId === 'string' &&
+    typeof candidate.seq === 'number' &&
+    typeof candidate.createdAt === 'string' &&
+    isObject(candidate.values) &&
+    SOURCES.includes(candidate.source as Source) &&
+    (candidate.supersedes === null || typeof candidate.supersedes === 'string') &&
+    (candidate.voids === null || typeof candidate.voids === 'string') &&
+    typeof candidate.prevHash === 'string' &&
+    typeof candidate.hash === 'string' &&
+    typeof candidate.signature === 'string'
+  );
+}
+
+/** Whether this is a record with the hash and id of its own contents. The signature is not looked at. */
+export function matchesItsHash(candidate: unknown, checker: Checker): candidate is SealedRecord {
+  return (
+    hasRecordShape(candidate) &&
+    hashesTo(payloadOf(candidate), candidate.hash, checker) &&
+    candidate.id === idOf(candidate.hash)
+  );
+}
+
+export const RECORD_REASONS = ['link', 'value', 'media', 'signature'] as const;
+export type RecordReason = (typeof RECORD_REASONS)[number];
+
+/** Where a record must stand. `prevHash` is null when the record before it is not at hand. */
+export interface Place {
+  tableId: string;
+  seq: number;
+  prevHash: string | null;
+}
+
+/** The faults that take no waiting to find, in the format's order. */
+export function linkOrValueFault(candidate: unknown, place: Place, checker: Checker): RecordReason | null {
+  const linked =
+    isObject(candidate) &&
+    candidate.tableId === place.tableId &&
+    candidate.seq === place.seq &&
+    (place.prevHash === null || candidate.prevHash === place.prevHash);
+  if (!linked) return 'link';
+  return matchesItsHash(candidate, checker) ? null : 'value';
+}
+
+/** The first fault of one record, its files aside. */
+export async function recordFault(candidate: unknown, place: Place, checker: Checker): Promise<RecordReason | null> {
+  const fault = linkOrValueFault(candidate, place, checker);
+  if (fault) return fault;
+  return (await isSigned(candidate as SealedRecord, checker)) ? null : 'signature';
+}
