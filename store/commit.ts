@@ -1,0 +1,31 @@
+import type { Sql } from '@/device/sql';
+import type { Sealer } from '@/proof/statement';
+import type { Anchor } from '@/store/anchors';
+import { inTransaction } from '@/store/connection';
+import { moveHead } from '@/store/head';
+import { requireKeys } from '@/store/keys';
+import type { Store } from '@/store/store';
+import { assertOpen, inspectTable, type OpenTable } from '@/store/table';
+
+/** Stores signed statements on top of the table's head, and gives the head that they lead to. */
+type Extension = (table: OpenTable, sql: Sql, sealer: Sealer) => Promise<Anchor>;
+
+/** The only way in which an existing table's chains grow: one durable transaction, then the head. */
+export async function extendTable(store: Store, tableId: string, extend: Extension): Promise<void> {
+  const keys = await requireKeys(store);
+  await store.db.exclusive(async (sql) => {
+    const table = await inspectTable(store, sql, keys, tableId);
+    assertOpen(table);
+    let head = table.head;
+    try {
+      await inTransaction(sql, async () => {
+        head = await extend(table, sql, keys.sealer);
+      });
+    } catch (error) {
+      // A COMMIT can report an error and still have happened. Calling that a failure invites a duplicate.
+      const found = head === table.head ? null : await inspectTable(store, sql, keys, tableId).catch(() => null);
+      if (found?.head?.hash !== head.hash || found.head.schemaHash !== head.schemaHash) throw error;
+    }
+    moveHead(store, tableId, head);
+  });
+}
