@@ -3,7 +3,7 @@
 
 import { type Failure, SCHEMA_FAILURE } from '@/proof/failure';
 import { linkOrValueFault, type Place } from '@/proof/record';
-import { isWholeSchemaChain, schemaAt, type SchemaVersion, soundSchemas } from '@/proof/schema';
+import { isWholeSchemaChain, schemaAt, soundSchemas } from '@/proof/schema';
 import { type Checker, isSigned } from '@/proof/statement';
 import { isMediaType } from '@/types/column';
 import type { SealedRecord } from '@/types/record';
@@ -23,8 +23,8 @@ export interface Evidence {
   /** The records in order, a few hundred at a time. A batch's signatures are checked side by side. */
   batches: AsyncIterable<readonly unknown[]> | Iterable<readonly unknown[]>;
   isMediaIntact(sha256: string): Promise<boolean>;
-  /** Receives every record that has passed, in order, with the sound schema versions. */
-  onSound?(records: SealedRecord[], schemas: SchemaVersion[]): void | Promise<void>;
+  /** Receives every record that has passed, in order. */
+  onSound(records: SealedRecord[]): void;
 }
 
 /** A batch that is checked but for its signatures. `records` ends before `failure`. */
@@ -71,7 +71,7 @@ export async function verifyChain(claim: Claim, evidence: Evidence, checker: Che
   async function finish({ records, signatures, failure }: Batch): Promise<Failure | null> {
     const forged = records[(await signatures).indexOf(false)];
     if (forged) return { seq: forged.seq, reason: 'signature' };
-    await evidence.onSound?.(records, schemas);
+    evidence.onSound(records);
     return failure;
   }
 

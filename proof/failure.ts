@@ -25,3 +25,8 @@ export function explainFailure({ seq, reason }: Failure): string {
       return 'The table’s name, columns or database were changed after they were sealed.';
   }
 }
+
+/** A time that runs backwards is a notice, not a failure. */
+export function explainClock(seq: number): string {
+  return `Record ${seq} is dated earlier than the one before it, so the phone’s clock was set back.`;
+}

@@ -31,7 +31,10 @@ export function fingerprintOf(publicKey: string): string {
 }
 
 export function parseFingerprint(typed: string): string | null {
-  const digits = typed.normalize('NFKC').replace(/[\s:\u2010-\u2015-]/g, '').toUpperCase();
+  const digits = typed
+    .normalize('NFKC')
+    .replace(/[\s:\u2010-\u2015-]/g, '')
+    .toUpperCase();
   return /^[0-9A-F]{32}$/.test(digits) ? inGroups(digits, 4) : null;
 }
 

@@ -2,6 +2,7 @@ import type { Sql } from '@/device/sql';
 import { canonicalJson } from '@/proof/canonical';
 import { sealRecord } from '@/proof/record';
 import { extendTable } from '@/store/commit';
+import { holdDraft, sealDraft } from '@/store/drafts';
 import { assertInPlace } from '@/store/media';
 import { requireCurrent } from '@/store/records';
 import { searchTextOf } from '@/store/search';
@@ -59,7 +60,16 @@ export async function appendRecords(store: Store, addition: Addition): Promise<S
 }
 
 export async function voidRecord(store: Store, tableId: string, seq: number, reason: string): Promise<void> {
-  await appendRecords(store, { tableId, source: 'manual', rows: [{}], correction: { kind: 'void', seq, reason } });
+  // An unfinished amendment of the record could never be saved now.
+  const alongside = await sealDraft(store, tableId, `amend:${seq}`, null);
+  await appendRecords(store, {
+    tableId,
+    source: 'manual',
+    rows: [{}],
+    correction: { kind: 'void', seq, reason },
+    alongside,
+  });
+  holdDraft(store, tableId, `amend:${seq}`, null);
 }
 
 function insertRecord(sql: Sql, record: SealedRecord, columns: Column[]): Promise<void> {

@@ -15,6 +15,8 @@ export async function extendTable(store: Store, tableId: string, extend: Extensi
   const keys = await requireKeys(store);
   await store.db.exclusive(async (sql) => {
     const table = await inspectTable(store, sql, keys, tableId);
+    // Screens that took the table for open learn here that it isn't.
+    if (table.standing !== 'open') store.changes.emit('edit');
     assertOpen(table);
     let head = table.head;
     try {

@@ -10,6 +10,7 @@ import { closing } from '@/utils/bytes';
 
 /** Starts a new table that takes over a closed one's drafts, workflows and mappings. Its records stay behind. */
 export function continueTable(store: Store, closed: Table, design: Design): Promise<string> {
+  store.retired.emit(closed.id);
   return createTable(store, closed.databaseId, design, async (tableId) => {
     const writes: ((sql: Sql) => Promise<void>)[] = [];
     for (const slot of await draftSlots(store, closed.id)) {

@@ -49,3 +49,11 @@ export async function renameDatabase(store: Store, id: string, typedName: string
   await store.db.run('UPDATE databases SET name = ?, updated_at = ? WHERE id = ?', [name, nowIso(), id]);
   store.changes.emit('edit');
 }
+
+/** An export that starts past the last one leaves records out, so it doesn't count as having saved them. */
+export async function noteExported(store: Store, tableId: string, firstSeq: number, lastSeq: number): Promise<void> {
+  const statement = 'UPDATE tables SET exported_seq = max(exported_seq, ?) WHERE id = ? AND exported_seq + 1 >= ?';
+  // On a disk that the export has just filled, the file matters more than this reminder.
+  await store.db.run(statement, [lastSeq, tableId, firstSeq]).catch(() => undefined);
+  store.changes.emit('edit');
+}

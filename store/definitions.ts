@@ -22,7 +22,9 @@ function definitions<Item extends { id: string; tableId: string }>(
     const rows = await store.db.all<{ id: string; tableId: string; definition: string }>(
       `SELECT id, table_id AS tableId, definition FROM ${kind}s ORDER BY rowid`,
     );
-    return rows.flatMap(({ definition, ...ids }) => shape.safeParse({ ...(parseJson(definition) as object), ...ids }).data ?? []);
+    return rows.flatMap(
+      ({ definition, ...ids }) => shape.safeParse({ ...(parseJson(definition) as object), ...ids }).data ?? [],
+    );
   }
 
   return {

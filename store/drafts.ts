@@ -86,3 +86,17 @@ export async function draftSlots(store: Store, tableId: string): Promise<DraftSl
   const held = store.drafts.get(tableId)?.keys() ?? [];
   return [...new Set([...rows.map(({ slot }) => String(slot)), ...held])] as DraftSlot[];
 }
+
+/** The forms that hold something which the user entered and has not saved. */
+export async function unsavedSlots(store: Store, tableId: string): Promise<DraftSlot[]> {
+  const slots = await draftSlots(store, tableId);
+  const drafts = await Promise.all(slots.map((slot) => readDraft(store, tableId, slot)));
+  return slots.filter((_slot, index) => drafts[index]?.touched);
+}
+
+/** Newest first. */
+export function awaitingDrafts(store: Store): Promise<{ tableId: string; slot: DraftSlot }[]> {
+  return store.db.all(
+    `SELECT table_id AS tableId, slot FROM drafts WHERE instr(statement, '"awaiting":') ORDER BY rowid DESC`,
+  );
+}

@@ -1,6 +1,6 @@
 import { base64 } from '@scure/base';
 import { isPublicKey } from '@/proof/keys';
-import { ZEROS } from '@/proof/statement';
+import { checkerFor, ZEROS } from '@/proof/statement';
 import { writeFlag } from '@/store/flags';
 import { newestRecord, storedSchemas } from '@/store/rows';
 import type { Keys, Store } from '@/store/store';
@@ -44,7 +44,7 @@ async function readKeys(store: Store): Promise<Keys> {
   return {
     publicKey: signer.publicKey,
     sealer: { signer, hashText: sealing.hashText },
-    checkers: new Map(known.map((key) => [key, { verifier: checking.verifierFor(key), hashText: checking.hashText }])),
+    checkers: new Map(known.map((key) => [key, checkerFor(checking, key)])),
   };
 }
 

@@ -9,8 +9,10 @@ import { Refusal, STORAGE_FULL } from '@/utils/errors';
 import { extensionFor } from '@/utils/fileNames';
 import { isId } from '@/utils/ids';
 
+export const MEDIA_ROOT = 'media';
+
 export function mediaFolder(tableId: string): string {
-  return `media/${isId(tableId) ? tableId : 'unknown'}`;
+  return `${MEDIA_ROOT}/${isId(tableId) ? tableId : 'unknown'}`;
 }
 
 /** A stored path counts only if it is one that this app would have given that file. */
@@ -28,7 +30,9 @@ export async function keepFile(
 ): Promise<MediaFile> {
   const { files, checking, sealing } = store.device;
   if (source.size > LIMITS.fileBytes) {
-    throw new Refusal(`A file can be at most ${formatBytes(LIMITS.fileBytes)}. This one is ${formatBytes(source.size)}.`);
+    throw new Refusal(
+      `A file can be at most ${formatBytes(LIMITS.fileBytes)}. This one is ${formatBytes(source.size)}.`,
+    );
   }
   if (source.size > (await files.freeBytes())) throw new Refusal(STORAGE_FULL);
 

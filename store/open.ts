@@ -23,6 +23,7 @@ export async function openStore(device: StorageDevice): Promise<Store> {
     db: new Connection(sql),
     anchors: new Anchors(device.keystore),
     changes: new Emitter(),
+    retired: new Emitter(),
     heads: new Map(),
     schemas: new Map(),
     passes: new Map(),

@@ -1,11 +1,11 @@
 // Files on their way to the share sheet. They stay until the next launch, since the receiving app may read them late.
 
-import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { ByteSink } from '@/device/files';
 import type { Store } from '@/store/store';
 import { closing } from '@/utils/bytes';
+import { encodeUtf8 } from '@/utils/text';
 
-const OUTBOX = 'outbox';
+export const OUTBOX = 'outbox';
 
 export interface OutgoingFile {
   path: string;
@@ -13,8 +13,9 @@ export interface OutgoingFile {
   mime: string;
 }
 
-export function clearOutbox(store: Store): Promise<void> {
-  return store.device.files.remove(OUTBOX);
+/** The folder itself stays, since it carries the flag that keeps it out of backups. */
+export async function clearOutbox({ device: { files } }: Store): Promise<void> {
+  for (const name of await files.list(OUTBOX)) await files.remove(`${OUTBOX}/${name}`);
 }
 
 /** Leaves nothing behind when `write` fails or is cancelled. */
@@ -34,5 +35,5 @@ export async function writeOutgoing(
 }
 
 export function writeOutgoingText(store: Store, name: string, mime: string, text: string): Promise<OutgoingFile> {
-  return writeOutgoing(store, { name, mime }, (sink) => sink.write(utf8ToBytes(text)));
+  return writeOutgoing(store, { name, mime }, (sink) => sink.write(encodeUtf8(text)));
 }

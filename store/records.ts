@@ -98,7 +98,8 @@ async function readCorrections(
   return corrections;
 }
 
-function drawable(row: StoredRecord): SealedRecord {
+/** A row in a record's shape, whatever was stored in it. */
+export function drawable(row: StoredRecord): SealedRecord {
   return {
     id: String(row.id),
     tableId: String(row.tableId),

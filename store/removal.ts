@@ -24,6 +24,7 @@ async function remove(store: Store, id: string, selectTables: string, deleteRows
     });
     return doomed;
   });
+  for (const table of tables) store.retired.emit(table.id);
   await finishRemovals(store, tables);
   store.changes.emit('edit');
 }

@@ -86,5 +86,9 @@ function insertSchema(sql: Sql, schema: SchemaVersion): Promise<void> {
 
 function writeCopy(sql: Sql, tableId: string, { name, columns }: Design): Promise<void> {
   const sticky = columns.filter((column) => column.sticky).map((column) => column.id);
-  return sql.run('UPDATE tables SET name = ?, sticky_columns = ? WHERE id = ?', [name, JSON.stringify(sticky), tableId]);
+  return sql.run('UPDATE tables SET name = ?, sticky_columns = ? WHERE id = ?', [
+    name,
+    JSON.stringify(sticky),
+    tableId,
+  ]);
 }

@@ -12,9 +12,11 @@ import { fileNameOf, originOf, reasonOf, valueText } from '@/utils/values';
 // Saves wait for one window at most.
 const WINDOW_ROWS = 10_000;
 
-// iOS cuts SQL text at a NUL. Phone keyboards curl quotes, and many write decimals with a comma.
+// iOS cuts SQL text at a NUL. Many people write decimals with a comma.
 function searchable(text: string): string {
-  return fold(text).replace(/[\s\0]+/g, ' ').replace(/[‘’]/g, "'").replace(/[“”„]/g, '"').replaceAll(',', '.');
+  return fold(text)
+    .replace(/[\s\0]+/g, ' ')
+    .replaceAll(',', '.');
 }
 
 export function searchTextOf(columns: SignedColumn[], values: Values): string {
@@ -40,7 +42,7 @@ export async function findRecords(store: Store, tableId: string, search: Search)
 
   const pace = pacer(search.signal);
   const found: StoredRecord[] = [];
-  for (let top: number | null = from; top !== null && top > 0 && found.length < limit; ) {
+  for (let top: number | null = from; top !== null && top > 0 && found.length < limit;) {
     await pace();
     const floor: number = top - WINDOW_ROWS;
     const clauses = 'AND seq <= ? AND seq > ? AND instr(search_text, ?) ORDER BY seq DESC LIMIT ?';

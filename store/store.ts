@@ -32,6 +32,8 @@ export interface Store {
   db: Connection;
   anchors: Anchors;
   changes: Emitter<ChangeKind>;
+  /** The ids of tables that were deleted, or continued in a new table. */
+  retired: Emitter<string>;
   keys?: Promise<Keys | null>;
   heads: Map<string, Anchor>;
   schemas: Map<string, { source: string; stored: unknown[]; sound: SchemaVersion[] }>;

@@ -90,7 +90,9 @@ export async function inspectTable(store: Store, sql: Sql, keys: Keys | null, id
 
   // Undefined, unlike null, is a keystore that did not answer.
   const anchor = keys ? (store.heads.get(id) ?? (await store.anchors.read(id).catch(() => undefined))) : undefined;
-  const head = anchor ? await catchUpHead(store, sql, anchor, { tableId: id, newestSeq, schemas: sound, checker }) : null;
+  const head = anchor
+    ? await catchUpHead(store, sql, anchor, { tableId: id, newestSeq, schemas: sound, checker })
+    : null;
 
   const schema = sound.at(-1) ?? schemaShape.safeParse(stored.at(-1)).data;
   const isSchemaSound =

@@ -10,6 +10,7 @@ import { recordBatches } from '@/store/rows';
 import type { Pass, Store } from '@/store/store';
 import { readTable, type Table } from '@/store/table';
 import { isMediaType } from '@/types/column';
+import type { SealedRecord } from '@/types/record';
 import type { Work } from '@/types/work';
 import { Refusal } from '@/utils/errors';
 
@@ -23,8 +24,13 @@ export interface Verification {
   clockWentBackAt: number | null;
 }
 
+export interface Walk extends Work {
+  /** Receives every record that has passed, in order. */
+  onSound?(records: SealedRecord[]): void;
+}
+
 /** Checks every record, file and schema version of a table against its trusted head. */
-export async function verifyAll(store: Store, tableId: string, work: Work = {}): Promise<Verification> {
+export async function verifyAll(store: Store, tableId: string, work: Walk = {}): Promise<Verification> {
   const standing = store.failures.get(tableId);
   const result = await walk(store, await readTable(store, tableId), undefined, work);
   // A screen may have found a fault behind the walk while it ran.
@@ -69,7 +75,7 @@ export async function verifyRecord(store: Store, tableId: string, seq: number, w
   await verifyUnchecked(store, tableId, work);
 }
 
-async function walk(store: Store, table: Table, after: Pass | undefined, work: Work): Promise<Verification> {
+async function walk(store: Store, table: Table, after: Pass | undefined, work: Walk): Promise<Verification> {
   if (table.standing === 'unavailable') throw new Refusal(KEYSTORE_SILENT);
   const pass: Pass = { seq: 0, hash: ZEROS, corrections: new Map(), ...after };
   const intactFiles = new Set<string>();
@@ -99,6 +105,7 @@ async function walk(store: Store, table: Table, after: Pass | undefined, work: W
           pass.seq = record.seq;
           pass.hash = record.hash;
         }
+        work.onSound?.(records);
         work.onProgress?.(pass.seq, table.recordCount);
       },
     },

@@ -22,3 +22,20 @@ export function messageOf(error: unknown): string {
   if (DISK_FULL.test(message)) return STORAGE_FULL;
   return message || 'Something went wrong. Try again.';
 }
+
+export type FieldErrors = Record<string, string | undefined>;
+
+/** Gives what `read` gives, or files its Refusal under the field's name and gives undefined. */
+export function collectRefusal<Result>(errors: FieldErrors, field: string, read: () => Result): Result | undefined {
+  try {
+    return read();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    errors[field] = error.message;
+    return undefined;
+  }
+}
+
+export function hasErrors(errors: FieldErrors): boolean {
+  return Object.values(errors).some(Boolean);
+}

@@ -7,7 +7,11 @@ const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)\s*(\.|$)/i;
 /** Any name as the start of a file name that is safe on every system, and in a shell. */
 export function safeStem(name: string): string {
   const plain = name.normalize('NFKC').replace(/[^\p{L}\p{M}\p{N} ._-]+/gu, '_');
-  const stem = [...plain].slice(0, STEM_LENGTH).join('').replace(/^[ ._-]+|[ ._]+$/g, '') || 'table';
+  const stem =
+    [...plain]
+      .slice(0, STEM_LENGTH)
+      .join('')
+      .replace(/^[ ._-]+|[ ._]+$/g, '') || 'table';
   return WINDOWS_DEVICE.test(stem) ? `_${stem}` : stem;
 }
 
@@ -21,6 +25,8 @@ export function uniqueStems(names: string[]): string[] {
     return unique;
   });
 }
+
+export const UNKNOWN_MIME = 'application/octet-stream';
 
 const ENDINGS = new Map([
   ['image/jpeg', 'jpg'],

@@ -2,7 +2,11 @@ import { Refusal } from '@/utils/errors';
 import { fold, lengthOf } from '@/utils/text';
 
 export function tidyName(typed: string): string {
-  return typed.toWellFormed().replace(/[\s\p{Cc}\u200b]+/gu, ' ').trim().normalize('NFC');
+  return typed
+    .toWellFormed()
+    .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
+    .trim()
+    .normalize('NFC');
 }
 
 export function sameName(a: string, b: string): boolean {

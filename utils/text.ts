@@ -1,9 +1,10 @@
 /**
- * Text with its letter case and Unicode form taken out, for comparing and searching. Upper case
- * joins ß with ss and ς with σ; the last step joins the Turkish dotted İ with the other i's.
+ * Text with its letter case and Unicode form taken out, for comparing and searching. Upper case joins
+ * ß with ss and ς with σ. The Turkish İ joins the other i's, and quotes that a keyboard curled are straight again.
  */
 export function fold(text: string): string {
-  return text.normalize('NFKC').toLowerCase().toUpperCase().normalize('NFC').replaceAll('İ', 'I');
+  const caseless = text.normalize('NFKC').toLowerCase().toUpperCase().normalize('NFC').replaceAll('İ', 'I');
+  return caseless.replace(/[‘’]/g, "'").replace(/[“”„]/g, '"');
 }
 
 /** The length in characters, where an emoji counts once. */
@@ -35,4 +36,12 @@ export function decodeUtf8(bytes: Uint8Array): string | null {
   } catch {
     return null;
   }
+}
+
+export function encodeUtf8(text: string): Uint8Array {
+  return new TextEncoder().encode(text);
+}
+
+export function localDecimalMark(): '.' | ',' {
+  return (1.5).toLocaleString().includes(',') ? ',' : '.';
 }

@@ -10,8 +10,9 @@ export function localTime(iso: string): string {
   return Number.isNaN(date.getTime()) ? iso : lightFormat(date, 'yyyy-MM-dd HH:mm:ss');
 }
 
-export function localDay(iso: string): string {
-  return localTime(iso).slice(0, 10);
+/** The present moment, for a file's name. */
+export function fileTime(): string {
+  return lightFormat(new Date(), 'yyyy-MM-dd HHmmss');
 }
 
 export function formatDuration(ms: number): string {

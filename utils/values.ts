@@ -3,6 +3,7 @@ import type { ColumnType } from '@/types/column';
 import { LIMITS } from '@/types/limits';
 import type { Values } from '@/types/record';
 import type { LocationValue, Origin } from '@/types/value';
+import { UNKNOWN_MIME } from '@/utils/fileNames';
 import { isObject } from '@/utils/json';
 import { formatCount, lengthOf } from '@/utils/text';
 import { localTime } from '@/utils/time';
@@ -73,4 +74,8 @@ export function fileNameOf(origin: Origin | undefined): string | undefined {
 
 export function reasonOf(values: Values): string {
   return valueText('text', values.$reason);
+}
+
+export function mimeOf(origin: Origin | undefined): string {
+  return origin && 'mime' in origin ? valueText('text', origin.mime) : UNKNOWN_MIME;
 }
