@@ -9,7 +9,6 @@ export interface PickedFile {
 
 /** Each gives null when the user backs out. */
 export interface Pickers {
-  photoAccess: Access;
   takePhoto(): Promise<PickedFile | null>;
   pickPhoto(): Promise<PickedFile | null>;
   /** The photo that arrived after Android ended the app behind the camera or gallery. */
