@@ -1,0 +1,54 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { TAG_DEADLINE_MS, type TagOutcome, waitForTag } from '@/capture/nfc';
+import type { PanelProps } from '@/components/capture/panel';
+import { Button } from '@/components/kit/Buttons';
+import { Empty } from '@/components/kit/Empty';
+import { useDevice } from '@/contexts/device';
+import { useElapsed } from '@/hooks/useTick';
+import { messageOf } from '@/utils/errors';
+import { formatDuration } from '@/utils/time';
+
+interface Setback {
+  title: string;
+  hint: string;
+}
+
+const SETBACKS: Record<'lost' | 'timeout', Setback> = {
+  lost: { title: 'The tag was not read', hint: 'It may have moved away too soon. Hold the phone still against it.' },
+  timeout: { title: 'No tag was found', hint: 'Move the phone slowly over the tag, or type the value.' },
+};
+
+export function TagPanel({ onCaptured, onCancel }: PanelProps): ReactNode {
+  const [setback, setSetback] = useState<Setback>();
+  if (!setback) return <Listening onCaptured={onCaptured} onCancel={onCancel} onSetback={setSetback} />;
+  return (
+    <Empty {...setback}>
+      <Button icon="refresh" label="Try again" onPress={() => setSetback(undefined)} />
+      <Button icon="close" label="Cancel" onPress={onCancel} />
+    </Empty>
+  );
+}
+
+function Listening({ onCaptured, onCancel, onSetback }: PanelProps & { onSetback(setback: Setback): void }): ReactNode {
+  const { nfc } = useDevice();
+  const left = formatDuration(TAG_DEADLINE_MS - useElapsed());
+  const onOutcome = useEffectEvent((outcome: TagOutcome) => {
+    if ('cell' in outcome) onCaptured(outcome.cell);
+    else if (outcome.ended === 'cancelled') onCancel();
+    else onSetback(SETBACKS[outcome.ended]);
+  });
+  useEffect(() => {
+    const leaving = new AbortController();
+    waitForTag(nfc, leaving.signal).then(
+      (outcome) => leaving.signal.aborted || onOutcome(outcome),
+      (error: unknown) => onSetback({ title: 'The reader didn’t start', hint: messageOf(error) }),
+    );
+    return () => leaving.abort();
+  }, [nfc, onSetback]);
+
+  return (
+    <Empty title="Hold the phone against the tag" hint={`${left} left`}>
+      <Button icon="close" label="Cancel" onPress={onCancel} />
+    </Empty>
+  );
+}

@@ -1,0 +1,38 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Glyph, type GlyphName } from '@/components/kit/Glyph';
+import { Tap } from '@/components/kit/Tap';
+import { usePalette } from '@/contexts/palette';
+import { SPACE } from '@/utils/theme';
+
+export interface TabStop {
+  route: string;
+  label: string;
+  icon: GlyphName;
+}
+
+export function TabStrip({ stops, state, navigation, insets }: BottomTabBarProps & { stops: TabStop[] }): ReactNode {
+  const current = state.routes[state.index]?.name;
+  return (
+    <View role="tablist" style={[styles.strip, { backgroundColor: usePalette().ground, paddingBottom: insets.bottom }]}>
+      {stops.map(({ route, label, icon }) => (
+        <Tap
+          key={route}
+          role="tab"
+          aria-label={label}
+          aria-selected={route === current}
+          onPress={() => navigation.navigate(route)}
+          style={styles.stop}
+        >
+          <Glyph name={icon} size={36} tone={route === current ? 'ink' : 'grey'} />
+        </Tap>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACE.small },
+  stop: { paddingHorizontal: SPACE.medium, paddingVertical: 14 },
+});

@@ -1,0 +1,74 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/kit/Buttons';
+import { Empty } from '@/components/kit/Empty';
+import { Waiting } from '@/components/kit/Loaded';
+import { Page } from '@/components/kit/Page';
+import { TextField } from '@/components/kit/TextField';
+import { RecordRow } from '@/components/records/RecordRow';
+import { RecordsHeader } from '@/components/records/RecordsHeader';
+import { RunButton } from '@/components/workflows/RunButton';
+import { useRecordPages } from '@/hooks/useRecordPages';
+import type { Table } from '@/store/table';
+import { messageOf } from '@/utils/errors';
+import { SPACE } from '@/utils/theme';
+
+const SCROLLED_PAST = 240;
+
+export function RecordList({ table }: { table: Table }): ReactNode {
+  const [filter, setFilter] = useState('');
+  const { query, records, setScrolled } = useRecordPages(table.id, filter);
+  const isOpen = table.standing === 'open';
+  const add = { icon: 'add', label: 'New record', onPress: () => router.navigate(`/table/${table.id}/add`) } as const;
+
+  function nothing(): ReactNode {
+    if (query.isError) return null;
+    if (query.isPending || query.isPlaceholderData) return <Waiting />;
+    if (filter.trim()) return <Empty title="No record matches" hint="Try fewer letters, or clear the filter." />;
+    return (
+      <Empty title="No records" hint={isOpen ? 'Each one is sealed as you save it.' : undefined}>
+        {isOpen && <Button {...add} />}
+        {isOpen && <RunButton tableId={table.id} />}
+      </Empty>
+    );
+  }
+
+  function changeFilter(text: string): void {
+    setScrolled(false);
+    setFilter(text);
+  }
+
+  return (
+    <Page
+      fills
+      title={table.name}
+      action={isOpen ? add : undefined}
+      problem={query.error ? messageOf(query.error) : undefined}
+    >
+      <FlashList
+        data={query.isError ? [] : records}
+        keyExtractor={({ record, failure }, index) => (failure ? `row ${index}` : `${record.seq}`)}
+        renderItem={({ item }) => <RecordRow tableId={table.id} columns={table.columns} shown={item} />}
+        ListHeaderComponent={
+          <RecordsHeader table={table} isDrawn={!query.isPending}>
+            {table.newestSeq > 0 && <TextField label="Filter" keypad="code" value={filter} onChange={changeFilter} />}
+          </RecordsHeader>
+        }
+        ListEmptyComponent={<View style={styles.nothing}>{nothing()}</View>}
+        onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+        onEndReachedThreshold={1}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > SCROLLED_PAST)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACE.margin, paddingBottom: SPACE.large },
+  nothing: { minHeight: 280 },
+});

@@ -1,0 +1,8 @@
+import { createContext, use } from 'react';
+import { DARK, type Palette } from '@/utils/theme';
+
+export const PaletteContext = createContext(DARK);
+
+export function usePalette(): Palette {
+  return use(PaletteContext);
+}

@@ -1,0 +1,37 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useServices } from '@/contexts/services';
+import { Progress } from '@/hooks/useWork';
+import { verifyUnchecked } from '@/store/verify';
+import { messageOf } from '@/utils/errors';
+
+const REST_MS = 1000;
+
+/** Keeps a table checked for as long as its screen is in front: all of it once, then whatever is added. */
+export function useBackgroundCheck(tableId: string, mayStart: boolean): { progress: Progress; problem?: string } {
+  const { store } = useServices();
+  const isWanted = useIsFocused() && mayStart;
+  const [progress] = useState(() => new Progress({ percent: 0 }));
+  const [problem, setProblem] = useState<string>();
+
+  useEffect(() => {
+    if (!isWanted) return;
+    const leaving = new AbortController();
+    let rest: ReturnType<typeof setTimeout>;
+    async function check(): Promise<void> {
+      const work = { signal: leaving.signal, onProgress: progress.report };
+      const message = await verifyUnchecked(store, tableId, work).then(() => undefined, messageOf);
+      if (leaving.signal.aborted) return;
+      setProblem(message);
+      rest = setTimeout(check, REST_MS);
+    }
+    // The rows are drawn first.
+    rest = setTimeout(check, 100);
+    return () => {
+      clearTimeout(rest);
+      leaving.abort();
+    };
+  }, [store, tableId, isWanted, progress]);
+
+  return { progress, problem };
+}
