@@ -1,0 +1,108 @@
+import { expect, test, vi } from 'vitest';
+import { recoverPhoto } from '@/capture/attachments';
+import { scannedCell } from '@/capture/barcode';
+import { openNewRecord, openRun } from '@/capture/openForm';
+import { deleteWorkflow, saveWorkflow, usualStep } from '@/capture/workflow';
+import { unsavedSlots } from '@/store/drafts';
+import { redesignTable } from '@/store/schemas';
+import { column, World } from './support/world';
+
+const COLUMNS = [column('site', 'barcode', { sticky: true }), column('tag', 'text'), column('photo', 'photo')];
+
+const formOf = (world) => openNewRecord(world.store, world.tableId, '.');
+
+test('a sticky value keeps its origin from record to record, and over a restart', async () => {
+  const world = await World.open(COLUMNS);
+  const form = await formOf(world);
+  const site = scannedCell({ type: 'qr', data: 'North' });
+  form.set('site', site);
+  form.set('tag', { typed: 'P-1' });
+  await form.save(true);
+  await form.flush();
+  const next = await formOf(await world.restart());
+  expect(next.state).toMatchObject({ wasRestored: false });
+  expect(await unsavedSlots(world.store, world.tableId)).toEqual([]);
+  expect((await next.save(true)).values).toEqual({ site: 'North', $origin: { site: site.origin } });
+});
+
+test('a double tap makes one record, and text typed during a save is kept', async () => {
+  const world = await World.open(COLUMNS);
+  vi.useFakeTimers({ toFake: ['performance'] });
+  const form = await formOf(world);
+  form.set('site', { typed: 'North' });
+  await Promise.all([form.save(true), form.save(true)]);
+  await form.save(true);
+  expect(await world.shown()).toHaveLength(1);
+
+  form.set('tag', { typed: 'P-2' });
+  world.store.changes.subscribe(() => form.set('tag', { typed: 'P-3' }));
+  expect((await form.save(true)).values.tag).toBe('P-2');
+  expect(form.state.draft.entries.tag).toEqual({ typed: 'P-3' });
+});
+
+test('a form survives the app being killed behind the camera, and gets its photo', async () => {
+  const world = await World.open(COLUMNS);
+  const form = await formOf(world);
+  form.set('tag', { typed: 'P-1' });
+  await new Promise((cameraOpened) => form.attach('photo', 'camera', () => new Promise(() => cameraOpened())));
+  await world.restart();
+  await recoverPhoto(world.store, { recoverPhoto: async () => world.pick('a photo') });
+  const restored = await formOf(world);
+  expect(restored.state.wasRestored).toBe(true);
+  expect((await restored.save(false)).values).toMatchObject({
+    tag: 'P-1',
+    $origin: { photo: { via: 'camera', mime: 'image/jpeg', bytes: 7 } },
+  });
+});
+
+test.each([true, false])(
+  'Save waits for a file that is being copied, and saves nothing if it fails (%s)',
+  async (hasRoom) => {
+    const world = await World.open(COLUMNS);
+    const form = await formOf(world);
+    let saving;
+    world.device.files.freeBytes = async () => {
+      saving = form.save(false);
+      return hasRoom ? Infinity : 0;
+    };
+    form.set('tag', { typed: 'P-1' });
+    await form.attach('photo', 'gallery', async () => world.pick('a photo'));
+    expect((await saving)?.values.photo.length ?? form.state.errors.photo).toEqual(
+      hasRoom ? 64 : expect.stringContaining('full'),
+    );
+  },
+);
+
+async function workflowIn(world) {
+  const workflow = { id: 'w', tableId: world.tableId, name: 'Round', repeat: true, steps: COLUMNS.map(usualStep) };
+  await saveWorkflow(world.store, workflow);
+  return workflow;
+}
+
+test('a run resumes after a restart, and a double tap on Next does not save it', async () => {
+  const world = await World.open(COLUMNS);
+  const workflow = await workflowIn(world);
+  vi.useFakeTimers({ toFake: ['performance'] });
+  const { form } = await openRun(world.store, 'w', '.');
+  form.set('site', { typed: 'North' });
+  await form.flush();
+  const run = await openRun((await world.restart()).store, 'w', '.');
+  expect(run.step.columnId).toBe('tag');
+  expect([await run.advance(), await run.advance()]).toEqual([null, null]);
+  expect(run.step.columnId).toBe('photo');
+  await deleteWorkflow(world.store, workflow);
+  expect(await unsavedSlots(world.store, world.tableId)).toEqual([]);
+});
+
+test('a run follows a table whose columns have changed', async () => {
+  const world = await World.open(COLUMNS);
+  await workflowIn(world);
+  await redesignTable(world.store, world.tableId, {
+    columns: [column('place', 'location', { required: true }), column('site', 'integer')],
+  });
+  const { steps } = (await openRun(world.store, 'w', '.')).state;
+  expect(steps).toMatchObject([
+    { columnId: 'site', method: 'manual' },
+    { columnId: 'place', method: 'location' },
+  ]);
+});
