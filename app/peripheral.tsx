@@ -4,7 +4,7 @@ import { modesOf } from '@/ble/feed';
 import { nameOfUuid, shortUuid } from '@/ble/standard';
 import { Button } from '@/components/kit/Buttons';
 import { Empty } from '@/components/kit/Empty';
-import { Hint } from '@/components/kit/Labelled';
+import { Fact, Hint } from '@/components/kit/Labelled';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
 import { useServices } from '@/contexts/services';
@@ -31,12 +31,14 @@ export default function PeripheralScreen(): ReactNode {
   function row(characteristic: Characteristic): ReactNode {
     const { serviceUuid, characteristicUuid, properties } = characteristic;
     const [mode] = modesOf(characteristic);
+    const abilities = properties.join(', ').replace('WithoutResponse', ' without response');
+    const detail = `${shortUuid(characteristicUuid)}\n${abilities}`;
+    if (!mode) return <Hint key={characteristicUuid}>{detail} (nothing to read)</Hint>;
     return (
       <Row
         key={characteristicUuid}
         title={nameOfUuid(characteristicUuid)}
-        detail={`${shortUuid(characteristicUuid)} · ${properties.join(', ').replace('WithoutResponse', ' without response')}`}
-        disabled={!mode}
+        detail={detail}
         onPress={() =>
           router.navigate({
             pathname: '/mapping/new',
@@ -58,9 +60,7 @@ export default function PeripheralScreen(): ReactNode {
       {characteristics?.length === 0 && <Empty title="Nothing to read" hint="This device has no characteristics." />}
       {[...new Set(characteristics?.map(({ serviceUuid }) => serviceUuid))].map((service) => (
         <Fragment key={service}>
-          <Hint>
-            {nameOfUuid(service)} service · {shortUuid(service)}
-          </Hint>
+          <Fact label={`Service ${shortUuid(service)}`} text={nameOfUuid(service)} />
           {characteristics?.filter(({ serviceUuid }) => serviceUuid === service).map(row)}
         </Fragment>
       ))}

@@ -45,7 +45,7 @@ function fit(text: string, type: ColumnType): Value {
   }
   if (type !== 'integer' && type !== 'decimal') return text;
   const plain = onlyNumber(text).toFixed();
-  if (type === 'decimal') return valueProblem(type, text) || plain === '0' ? plain : text;
+  if (type === 'decimal') return valueProblem(type, text) || /^-[0.]+$/.test(text) ? plain : text;
   if (plain.includes('.')) throw new Refusal(`${plain} is not a whole number.`);
   return Number(plain);
 }

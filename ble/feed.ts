@@ -17,6 +17,8 @@ export interface FeedListener {
 }
 
 const LONGEST_WAIT_S = 60;
+// A refused subscription shows only after connecting, so a connection that sent nothing is a success once it has held this long.
+const SETTLED_MS = 1000;
 
 export function sourceKey({ deviceId, serviceUuid, characteristicUuid }: FeedSource): string {
   return `${deviceId}/${serviceUuid}/${characteristicUuid}`;
@@ -34,11 +36,9 @@ export function openFeed(pool: Pool, source: FeedSource, listener: FeedListener)
 
   function attempt(): void {
     let isOver = false;
+    let runningSince = Infinity;
     let stopPackets: (() => void) | undefined;
-    const lease = pool.lease(source.deviceId, () => {
-      if (stopPackets) failures = 0;
-      fail(new Refusal('The device disconnected.'));
-    });
+    const lease = pool.lease(source.deviceId, () => fail(new Refusal('The device disconnected.')));
     close = () => {
       isOver = true;
       stopPackets?.();
@@ -49,7 +49,7 @@ export function openFeed(pool: Pool, source: FeedSource, listener: FeedListener)
     function fail(error: unknown): void {
       if (isOver) return;
       close();
-      failures += 1;
+      failures = performance.now() - runningSince > SETTLED_MS ? 1 : failures + 1;
       const waitMs = Math.min(2 ** failures, LONGEST_WAIT_S) * 1000;
       const retry = setTimeout(attempt, waitMs);
       close = () => clearTimeout(retry);

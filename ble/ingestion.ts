@@ -69,7 +69,7 @@ export class Ingestion {
       assertOpen(table);
       const tally = this.tally(mappingId);
       const intake = new Intake(this.store, mapping, table.columns, tally, (error) => void this.stop(mappingId, error));
-      const access = await askForAccess(this.radio.bluetooth.access);
+      const access = await askForAccess(this.radio.bluetooth.access, true);
       if (!canConnect(access)) throw new Refusal(explainAccess('bluetooth', access) ?? 'Allow Bluetooth first.');
       try {
         if (this.active.size === 0) await this.radio.background.hold();

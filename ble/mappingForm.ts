@@ -4,7 +4,7 @@ import { BINARY_DECODERS } from '@/ble/binary';
 import type { FeedSource } from '@/ble/feed';
 import { targetOf } from '@/ble/rules';
 import { parseUuid, shortUuid, standardFormat } from '@/ble/standard';
-import { lookUp } from '@/ble/textual';
+import { stepsOfPath } from '@/ble/textual';
 import { type DecimalMark, parseDecimal, parseInteger } from '@/capture/numbers';
 import { fromPreset, toPreset } from '@/capture/presets';
 import { type Column, isMediaType } from '@/types/column';
@@ -153,7 +153,7 @@ function uuid(typed: string): string {
 function jsonPath(typed: string): string {
   if (typed === '') throw new Refusal('Enter a path, such as temp or $.s[0].t.');
   const path = typed.replace(/[‘’“”]/g, "'");
-  lookUp({}, path);
+  stepsOfPath(path);
   return path;
 }
 

@@ -1,7 +1,7 @@
 // Sensors that send text. Each function throws a Refusal rather than guess.
 
 import { Big } from 'big.js';
-import { escapePath, getProperty } from 'dot-prop';
+import { escapePath, parsePath } from 'dot-prop';
 import { Refusal } from '@/utils/errors';
 import { parseJson } from '@/utils/json';
 import { decodeUtf8 } from '@/utils/text';
@@ -56,14 +56,25 @@ export function jsonValue(text: string, jsonPath: string): Big | string {
   return onlyNumber(digits);
 }
 
-export function lookUp(root: unknown, jsonPath: string): unknown {
-  const steps = jsonPath
+/** The keys that a path walks through. */
+export function stepsOfPath(jsonPath: string): (string | number)[] {
+  const path = jsonPath
     .trim()
     .replace(/^\$(?=$|[.[])/, '')
     .replace(/\[(['"])(.*?)\1\]/g, (_whole, _quote, key: string) => `.${escapePath(key)}`);
   try {
-    return getProperty({ root }, /^($|[.[])/.test(steps) ? `root${steps}` : `root.${steps}`);
+    const [root, ...steps] = parsePath(/^($|[.[])/.test(path) ? `root${path}` : `root.${path}`);
+    if (root) return steps;
   } catch {
-    throw new Refusal('Write the path like temp or $.s[0].t.');
+    // The library's messages are for programmers.
   }
+  throw new Refusal('Write the path like temp or $.s[0].t.');
+}
+
+// Not the library's own getter, which would also step into strings and inherited properties.
+function lookUp(root: unknown, jsonPath: string): unknown {
+  return stepsOfPath(jsonPath).reduce(
+    (part, step) => (part instanceof Object && Object.hasOwn(part, step) ? part[step as keyof object] : undefined),
+    root,
+  );
 }

@@ -28,8 +28,8 @@ export function explainAccess(capability: Capability, state: AccessState): strin
   }
 }
 
-/** The state at the moment of use, when the system may ask the user. */
-export async function askForAccess(access: Access): Promise<AccessState> {
+/** The state at the moment of use, when the system may ask. One who has said no is asked again only on request. */
+export async function askForAccess(access: Access, again = false): Promise<AccessState> {
   const state = await access.read();
-  return state === 'notAsked' || state === 'denied' ? access.request() : state;
+  return state === 'notAsked' || (again && state === 'denied') ? access.request() : state;
 }

@@ -30,7 +30,9 @@ export function recordText({ tnf, type, payload }: TagRecord): string {
 
 function textOrHex(bytes: Uint8Array, decode: (bytes: Uint8Array) => string | null, prefix = ''): string {
   const text = decode(bytes);
-  return text === null ? bytesToHex(bytes) : text && prefix + text;
+  if (bytes.every((byte) => byte === 0)) return '';
+  // Small numbers in binary happen to be valid UTF-8.
+  return text === null || /^\p{Cc}+$/u.test(text.trim()) ? bytesToHex(bytes) : text && prefix + text;
 }
 
 // Hermes has no UTF-16 decoder. Without a byte-order mark the format means big-endian.

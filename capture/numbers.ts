@@ -5,10 +5,10 @@ export type DecimalMark = '.' | ',';
 // Arabic, Persian, Devanagari, Bengali and Thai keypads each have ten digits in a row, from these zeros.
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 
-/** Typed text with its digits, signs and spaces in their ASCII forms. */
+/** Typed text with its digits, signs and spaces in their ASCII forms. ² and ½ stay, since they are not 2 and 1/2. */
 export function plainDigits(typed: string): string {
   return typed
-    .normalize('NFKC')
+    .replace(/\P{No}+/gu, (run) => run.normalize('NFKC'))
     .replace(/\p{Cf}/gu, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replaceAll('\u066b', '.')

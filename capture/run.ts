@@ -25,7 +25,7 @@ export interface Offer {
   isFresh: boolean;
 }
 
-const DOUBLE_TAP_MS = 300;
+const DOUBLE_TAP_MS = 250;
 
 /** A walk through a workflow's steps, on top of the form that holds their values. */
 export class Run extends Observable<RunState> {
@@ -75,15 +75,17 @@ export class Run extends Observable<RunState> {
   async advance(): Promise<SealedRecord | null> {
     const { steps, index, furthest } = this.state;
     const { entries } = this.form.state.draft;
-    // The second tap of a double tap would skip a step that the user has not seen.
-    if (entries === this.arrival.entries && performance.now() - this.arrival.tick < DOUBLE_TAP_MS) return null;
+    const isLast = index === steps.length - 1;
+    // The second half of a double tap on Next would seal a record whose last step nobody has seen.
+    if (isLast && entries === this.arrival.entries && performance.now() - this.arrival.tick < DOUBLE_TAP_MS)
+      return null;
     const offer = entries[this.step.columnId] ? undefined : this.readOffer?.();
     if (offer?.cell && offer.isFresh) this.form.set(this.step.columnId, offer.cell);
     if (!this.form.validate([this.step.column])) return null;
     this.update({ index: Math.min(index + 1, steps.length - 1), furthest: Math.max(furthest, index + 1) });
-    const record = index === steps.length - 1 ? await this.save() : null;
+    if (isLast) return this.save();
     this.arrival = { tick: performance.now(), entries: this.form.state.draft.entries };
-    return record;
+    return null;
   }
 
   private async save(): Promise<SealedRecord | null> {

@@ -21,7 +21,13 @@ import { FakePhone } from '@/test/fakes/phone';
 prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoder).uri } });
 
 function EitherCamera(props: CameraViewProps): ReactNode {
-  return camera.isReal ? <CameraView {...props} /> : <camera.CameraView {...props} />;
+  if (camera.isReal) return <CameraView {...props} />;
+  return (
+    <div className="lens">
+      <camera.CameraView {...props} />
+      Stand-in camera: show it a label from the dev panel
+    </div>
+  );
 }
 
 const phone = new FakePhone();

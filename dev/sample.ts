@@ -1,18 +1,18 @@
 import { readingCell } from '@/ble/cells';
-import { newReading } from '@/ble/mappingForm';
 import { thisMoment } from '@/ble/packet';
 import { attachFile } from '@/capture/attachments';
 import { scannedCell } from '@/capture/barcode';
 import { fixCell } from '@/capture/location';
 import { usualStep } from '@/capture/workflow';
-import { sensors, type SimulatedSensor } from '@/dev/sensors';
-import type { Characteristic } from '@/device/bluetooth';
+import { sensors } from '@/dev/sensors';
 import { appendRecords, voidRecord } from '@/store/append';
 import { createDatabase } from '@/store/databases';
 import { mappings, workflows } from '@/store/definitions';
 import { createTable } from '@/store/schemas';
 import type { Store } from '@/store/store';
+import { mappingFor } from '@/test/fakes/peripheral';
 import type { Column, ColumnType } from '@/types/column';
+import type { Reading } from '@/types/mapping';
 import type { Cell, Cells } from '@/types/value';
 import { formatCount } from '@/utils/text';
 
@@ -64,17 +64,14 @@ async function addPumps(store: Store, databaseId: string): Promise<void> {
 async function addColdRoom(store: Store, databaseId: string, name: string, count: number): Promise<void> {
   const temperature = column('temperature', 'decimal', { required: true });
   const tableId = await createTable(store, databaseId, { name, columns: [temperature] });
-  const { peripheral } = sensors[0] as SimulatedSensor;
-  const { serviceUuid, characteristicUuid } = peripheral.characteristics[0] as Characteristic;
-  const source = { deviceId: peripheral.id, deviceName: peripheral.name ?? '', serviceUuid, characteristicUuid };
-  const reading = { ...newReading(characteristicUuid), columnId: temperature.id };
-  const plain = { mode: 'notify', pollSec: 10, constants: {}, minIntervalMs: 0, wake: null } as const;
-  await mappings.save(store, { ...source, ...plain, id: crypto.randomUUID(), tableId, readings: [reading] });
+  const mapping = mappingFor(tableId, { id: crypto.randomUUID(), deviceId: sensors[0]?.peripheral.id });
+  const reading = { ...(mapping.readings[0] as Reading), columnId: temperature.id };
+  await mappings.save(store, { ...mapping, readings: [reading] });
 
   for (let done = 0; done < count; done += 200) {
     const rows = Array.from({ length: Math.min(200, count - done) }, (_, index) => {
       const packet = { bytes: Uint8Array.of(128 + 100 * Math.sin((done + index) / 9), 1), ...thisMoment() };
-      return { [temperature.id]: readingCell(source, reading, temperature, packet) };
+      return { [temperature.id]: readingCell(mapping, reading, temperature, packet) };
     });
     await appendRecords(store, { tableId, source: 'ble', rows });
   }

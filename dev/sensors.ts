@@ -1,4 +1,4 @@
-import { FakePeripheral } from '@/test/fakes/peripheral';
+import { FakePeripheral, thermometer } from '@/test/fakes/peripheral';
 import { encodeUtf8 } from '@/utils/text';
 
 /** A sensor whose readings drift. It is silent until the panel has it send. */
@@ -37,9 +37,8 @@ function packed(length: number, fill: (view: DataView) => void): Uint8Array {
 const uart = (number: number): string => `6e40000${number}-b5a3-f393-e0a9-e50e24dcca9e`;
 
 export const sensors = [
-  new SimulatedSensor(
-    new FakePeripheral('C0:00:00:00:00:01', 'Thermometer', [['181A', '2A6E', 'read', 'notify']]),
-    (drift) => packed(2, (view) => view.setInt16(0, 2356 + 80 * drift, true)),
+  new SimulatedSensor(thermometer('C0:00:00:00:00:01'), (drift) =>
+    packed(2, (view) => view.setInt16(0, 2356 + 80 * drift, true)),
   ),
   new SimulatedSensor(
     new FakePeripheral('C0:00:00:00:00:02', 'Climate tag', [

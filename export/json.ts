@@ -5,7 +5,6 @@ import type { Member } from '@/export/member';
 import { MIB } from '@/types/limits';
 import { parseJson } from '@/utils/json';
 import { pacer } from '@/utils/pace';
-import { decodeUtf8 } from '@/utils/text';
 
 const MOST_BYTES = 64 * MIB;
 const DEEPEST = 64;
@@ -14,16 +13,26 @@ const MOST_VALUES = 4_000_000;
 
 export async function readJson(member: Member, name: string, signal?: AbortSignal): Promise<unknown> {
   if (member.size > MOST_BYTES) throw new Unreadable(`${name} is over the limit of 64 MiB for a JSON file.`);
-  const bytes = new Uint8Array(member.size);
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   const pace = pacer(signal);
-  let filled = 0;
-  await member.read(async (chunk) => {
-    bytes.set(chunk, filled);
-    filled += chunk.length;
-    await pace();
+  let text = '';
+
+  function decode(chunk?: Uint8Array): void {
+    try {
+      text += decoder.decode(chunk, { stream: chunk !== undefined });
+    } catch {
+      throw new Unreadable(
+        `${name} is not UTF-8 text. It is not an export, or an editor saved it in another encoding.`,
+      );
+    }
+  }
+
+  // In chunks, since a phone decodes in JavaScript and would freeze on a whole page.
+  await member.read((chunk) => {
+    decode(chunk);
+    return pace();
   });
-  const text = decodeUtf8(bytes);
-  if (text === null) throw new Unreadable(`${name} is not UTF-8 text. If it is an export, an editor saved it again.`);
+  decode();
   return parseStrictly(text, name);
 }
 

@@ -1,3 +1,4 @@
+import type { ByteSink } from '@/device/files';
 import { BUNDLE_PATH, FORMAT, type Manifest, type ManifestTable, README_PATH, VERSION } from '@/export/format';
 import type { Part } from '@/export/member';
 import { csvPart, mediaParts, type Packing, recordParts } from '@/export/parts';
@@ -14,6 +15,7 @@ import type { Work } from '@/types/work';
 import { Refusal } from '@/utils/errors';
 import { safeStem, uniqueStems } from '@/utils/fileNames';
 import { wellFormed } from '@/utils/json';
+import { pacer } from '@/utils/pace';
 import { encodeUtf8 } from '@/utils/text';
 import { fileTime, nowIso } from '@/utils/time';
 
@@ -50,7 +52,7 @@ export async function writeExport(store: Store, request: ExportRequest, work: Wo
   const onWritten = (count: number): void => work.onProgress?.((done += count), total);
   const parts = allParts({ store, signal, inlineBytes: 0, media: new Map(), onWritten }, database, plans, request);
   const subject = request.tableId === null ? database : (tables[0] ?? database);
-  const file = await writeParts(store, `${safeStem(subject.name)} ${fileTime()}`, parts);
+  const file = await writeParts(store, `${safeStem(subject.name)} ${fileTime()}`, parts, signal);
   for (const { claim } of plans) await noteExported(store, claim.id, claim.firstSeq, claim.lastSeq);
   return {
     file,
@@ -60,11 +62,18 @@ export async function writeExport(store: Store, request: ExportRequest, work: Wo
 }
 
 /** The bundle comes last, so when it is also the first there is nothing else, and no ZIP is needed. */
-async function writeParts(store: Store, stem: string, parts: AsyncGenerator<Part>): Promise<OutgoingFile> {
+async function writeParts(
+  store: Store,
+  stem: string,
+  parts: AsyncGenerator<Part>,
+  signal?: AbortSignal,
+): Promise<OutgoingFile> {
+  const pace = pacer(signal);
+  const paced = (sink: ByteSink): ByteSink => ({ ...sink, write: (chunk) => pace().then(() => sink.write(chunk)) });
   const first = (await parts.next()).value as Part;
   if (first.path === BUNDLE_PATH) {
     return writeOutgoing(store, { name: `${stem}.json`, mime: 'application/json' }, async (sink) => {
-      for await (const chunk of first.chunks) await sink.write(chunk);
+      for await (const chunk of first.chunks) await paced(sink).write(chunk);
     });
   }
   async function* zipped(): AsyncGenerator<Part> {
@@ -74,7 +83,7 @@ async function writeParts(store: Store, stem: string, parts: AsyncGenerator<Part
   }
   try {
     return await writeOutgoing(store, { name: `${stem}.zip`, mime: 'application/zip' }, (sink) =>
-      writeZip(zipped(), sink),
+      writeZip(zipped(), paced(sink)),
     );
   } finally {
     await parts.return(undefined);

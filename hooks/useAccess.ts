@@ -12,8 +12,9 @@ export interface AccessControl {
   obstacle: string | null;
   /** A failure of the system itself, when asking or opening its settings. */
   problem: string | undefined;
-  /** Prompts if the system still may. Gives whether the capability can be used. */
+  /** Prompts at first use. Gives whether the capability can be used. */
   ask(): Promise<boolean>;
+  askAgain(): void;
   openSettings(): void;
 }
 
@@ -26,10 +27,10 @@ export function useAccess(access: Access): AccessControl {
   const { data: state, refetch } = useQuery({ queryKey, queryFn: () => access.read() });
   useEffect(() => system.onVisibilityChange((isVisible) => void (isVisible && refetch())), [system, refetch]);
 
-  async function ask(): Promise<boolean> {
+  async function ask(again: boolean): Promise<boolean> {
     let answer: AccessState | undefined;
     await run(async () => {
-      answer = await askForAccess(access);
+      answer = await askForAccess(access, again);
       await client.cancelQueries({ queryKey });
       client.setQueryData(queryKey, answer);
     });
@@ -40,7 +41,8 @@ export function useAccess(access: Access): AccessControl {
     state,
     obstacle: state ? explainAccess(access.capability, state) : null,
     problem,
-    ask,
+    ask: () => ask(false),
+    askAgain: () => void ask(true),
     openSettings: () => void run(() => access.openSettings(state ?? 'denied')),
   };
 }

@@ -8,6 +8,7 @@ export interface Action {
   isBusy: boolean;
   /** Why the last task failed. */
   problem: string | undefined;
+  forgetProblem(): void;
 }
 
 export function useAction(): Action {
@@ -31,5 +32,5 @@ export function useAction(): Action {
     setBusy(false);
   }
 
-  return { run, isBusy, problem };
+  return { run, isBusy, problem, forgetProblem: () => setProblem(undefined) };
 }

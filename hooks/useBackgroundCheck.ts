@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/contexts/services';
 import { Progress } from '@/hooks/useWork';
-import { verifyUnchecked } from '@/store/verify';
+import { verifyAgain, verifyUnchecked } from '@/store/verify';
 import { messageOf } from '@/utils/errors';
 
 const REST_MS = 1000;
@@ -13,14 +13,20 @@ export function useBackgroundCheck(tableId: string, mayStart: boolean): { progre
   const isWanted = useIsFocused() && mayStart;
   const [progress] = useState(() => new Progress({ percent: 0 }));
   const [problem, setProblem] = useState<string>();
+  const owesRecheck = useRef(store.passes.has(tableId));
 
   useEffect(() => {
     if (!isWanted) return;
     const leaving = new AbortController();
     let rest: ReturnType<typeof setTimeout>;
-    async function check(): Promise<void> {
+    async function catchUp(): Promise<void> {
       const work = { signal: leaving.signal, onProgress: progress.report };
-      const message = await verifyUnchecked(store, tableId, work).then(() => undefined, messageOf);
+      await verifyUnchecked(store, tableId, work);
+      if (owesRecheck.current) await verifyAgain(store, tableId, work);
+      owesRecheck.current = false;
+    }
+    async function check(): Promise<void> {
+      const message = await catchUp().then(() => undefined, messageOf);
       if (leaving.signal.aborted) return;
       setProblem(message);
       rest = setTimeout(check, REST_MS);

@@ -36,7 +36,7 @@ function hasRecordShape(candidate: unknown): candidate is SealedRecord {
     (candidate.voids === null || typeof candidate.voids === 'string') &&
     typeof candidate.prevHash === 'string' &&
     typeof candidate.hash === 'string' &&
-    typeof candidate.signature === 'string'
+    candidate.signature !== undefined
   );
 }
 

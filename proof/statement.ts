@@ -51,7 +51,7 @@ export function hashesTo(payload: object, hash: string, checker: Checker): boole
 /** Call this only for a statement whose hash has been recomputed. */
 export function isSigned({ hash, signature }: Seal, checker: Checker): Promise<boolean> {
   // One spelling for each signature: the last digit's four spare bits are zero.
-  if (!/^[A-Za-z0-9+/]{85}[AQgw]==$/.test(signature)) return Promise.resolve(false);
+  if (typeof signature !== 'string' || !/^[A-Za-z0-9+/]{85}[AQgw]==$/.test(signature)) return Promise.resolve(false);
   return checker.verifier.verify(hexToBytes(hash), base64.decode(signature));
 }
 

@@ -1,7 +1,7 @@
 import type { Sql } from '@/device/sql';
 import type { Sealer } from '@/proof/statement';
 import type { Anchor } from '@/store/anchors';
-import { inTransaction } from '@/store/connection';
+import { endFailedTransaction, inTransaction } from '@/store/connection';
 import { moveHead } from '@/store/head';
 import { requireKeys } from '@/store/keys';
 import type { Store } from '@/store/store';
@@ -25,7 +25,10 @@ export async function extendTable(store: Store, tableId: string, extend: Extensi
       });
     } catch (error) {
       // A COMMIT can report an error and still have happened. Calling that a failure invites a duplicate.
-      const found = head === table.head ? null : await inspectTable(store, sql, keys, tableId).catch(() => null);
+      if (head === table.head) throw error;
+      const found = await endFailedTransaction(sql)
+        .then(() => inspectTable(store, sql, keys, tableId))
+        .catch(() => null);
       if (found?.head?.hash !== head.hash || found.head.schemaHash !== head.schemaHash) throw error;
     }
     moveHead(store, tableId, head);

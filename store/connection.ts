@@ -9,7 +9,7 @@ export class Connection {
 
   /** Holds the write lock for the length of the task, which must use only the `sql` it is given. */
   exclusive<Result>(task: (sql: Sql) => Promise<Result>): Promise<Result> {
-    return this.queue(task, this.sql);
+    return this.queue(() => endFailedTransaction(this.sql).then(() => task(this.sql)));
   }
 
   all<Row>(statement: string, parameters?: SqlValue[]): Promise<Row[]> {
@@ -21,14 +21,25 @@ export class Connection {
   }
 }
 
+const inDoubt = new WeakSet<Sql>();
+
+/** Rejects for as long as a failed transaction may still be open, so that its rows are never taken for saved. */
+export async function endFailedTransaction(sql: Sql): Promise<void> {
+  if (!inDoubt.has(sql)) return;
+  // ROLLBACK also fails when SQLite has rolled back by itself, as on a full disk. BEGIN tells the two apart.
+  await sql.exec('ROLLBACK').catch(() => sql.exec('BEGIN; ROLLBACK'));
+  inDoubt.delete(sql);
+}
+
 export async function inTransaction(sql: Sql, task: () => Promise<void>): Promise<void> {
   try {
     await sql.exec('BEGIN IMMEDIATE');
     await task();
     await sql.exec('COMMIT');
   } catch (error) {
-    // SQLite rolls back by itself on a full disk, and a second ROLLBACK's error would hide the cause.
-    await sql.exec('ROLLBACK').catch(() => undefined);
+    inDoubt.add(sql);
+    // Its error would hide the cause, and the next task tries again.
+    await endFailedTransaction(sql).catch(() => undefined);
     throw error;
   }
 }

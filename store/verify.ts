@@ -61,6 +61,11 @@ export async function verifyUnchecked(store: Store, tableId: string, work: Work 
   }
 }
 
+/** Checks a table once more, unless it has failed: only the user's own Verify All may lift that. */
+export async function verifyAgain(store: Store, tableId: string, work: Work = {}): Promise<void> {
+  if (store.passes.has(tableId)) await verifyAll(store, tableId, work);
+}
+
 /** Recomputes one record's proof, files included, and makes sure of the chain that it stands in. */
 export async function verifyRecord(store: Store, tableId: string, seq: number, work: Work = {}): Promise<void> {
   const { table, record, failure } = await readRecord(store, tableId, seq);

@@ -1,5 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Layer } from '@/components/kit/Sheet';
 import { type TabStop, TabStrip } from '@/components/kit/TabStrip';
 
 const STOPS: TabStop[] = [
@@ -9,6 +11,16 @@ const STOPS: TabStop[] = [
   { route: 'settings', label: 'Settings', icon: 'settings' },
 ];
 
+function Scene({ children }: PropsWithChildren): ReactNode {
+  return <Layer isCovered={!useIsFocused()}>{children}</Layer>;
+}
+
 export default function TabsLayout(): ReactNode {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabStrip {...bar} stops={STOPS} />} />;
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      tabBar={(bar) => <TabStrip {...bar} stops={STOPS} />}
+    />
+  );
 }

@@ -14,7 +14,7 @@ export function AccessNotice({ access, instead = '' }: AccessNoticeProps): React
   if (problem) return <Notice isProblem text={`${problem} ${instead}`.trim()} />;
   return (
     <Notice text={obstacle && `${obstacle} ${instead}`.trim()}>
-      {state === 'denied' && <Button icon="refresh" label="Ask again" onPress={access.ask} />}
+      {state === 'denied' && <Button icon="refresh" label="Ask again" onPress={access.askAgain} />}
       {state !== 'noHardware' && <Button icon="open-in-new" label="Open settings" onPress={access.openSettings} />}
     </Notice>
   );

@@ -6,6 +6,7 @@ import { Fact, Group, Hint } from '@/components/kit/Labelled';
 import { Page } from '@/components/kit/Page';
 import { TextField } from '@/components/kit/TextField';
 import { Toggle } from '@/components/kit/Toggle';
+import { useBackButton } from '@/hooks/useBackButton';
 import { columnNameProblem } from '@/store/design';
 import { type Column, COLUMN_TYPES } from '@/types/column';
 
@@ -30,8 +31,16 @@ export function ColumnEditor({ initial, columns, isFixed, onDone }: ColumnEditor
     if (!problem) onDone(isNew ? [...columns, column] : columns.map((other) => (other === initial ? column : other)));
   }
 
+  // Going back keeps what was entered, since the design itself can still be discarded.
+  const back = column !== initial && column.name.trim() ? finish : undefined;
+  useBackButton(back);
+
   return (
-    <Page title={isNew ? 'New column' : 'Column'} action={{ icon: 'check', label: 'Done', onPress: finish }}>
+    <Page
+      onBack={back}
+      title={isNew ? 'New column' : 'Column'}
+      action={{ icon: 'check', label: 'Done', onPress: finish }}
+    >
       <TextField
         label="Column name"
         value={column.name}

@@ -10,12 +10,12 @@ import { Page } from '@/components/kit/Page';
 import { Sheet } from '@/components/kit/Sheet';
 import { TextField } from '@/components/kit/TextField';
 import { useDevice } from '@/contexts/device';
-import { useAction } from '@/hooks/useAction';
 import { useEdits } from '@/hooks/useEdits';
 import { type Design, isFixed, TOO_MANY_COLUMNS } from '@/store/design';
 import type { Table } from '@/store/table';
 import type { Column } from '@/types/column';
 import { LIMITS } from '@/types/limits';
+import { nameProblem } from '@/utils/names';
 
 interface DesignerProps<Saved> {
   title: string;
@@ -29,10 +29,17 @@ interface DesignerProps<Saved> {
 
 export function Designer<Saved>({ title, initial, table, note, save, onSaved }: DesignerProps<Saved>): ReactNode {
   const { sealing } = useDevice();
-  const { value: design, change, isUnsaved, markSaved } = useEdits({ name: initial.name, columns: initial.columns });
+  const {
+    value: design,
+    change,
+    isUnsaved,
+    markSaved,
+    run,
+    problem,
+  } = useEdits({ name: initial.name, columns: initial.columns });
   const [opened, setOpened] = useState<Column>();
-  const { run, problem } = useAction();
   const isFull = design.columns.length >= LIMITS.columns;
+  const nameError = problem && nameProblem(design.name, LIMITS.tableName);
 
   async function submit(): Promise<void> {
     const saved = await save(design);
@@ -45,11 +52,16 @@ export function Designer<Saved>({ title, initial, table, note, save, onSaved }: 
   }
 
   return (
-    <Page title={title} problem={problem} action={{ icon: 'check', label: 'Save', onPress: () => run(submit) }}>
+    <Page
+      title={title}
+      problem={nameError ? 'Check the name.' : problem}
+      action={{ icon: 'check', label: 'Save', onPress: () => run(submit) }}
+    >
       <Notice text={note} />
       <TextField
         label="Table name"
         value={design.name}
+        error={nameError}
         onChange={(name) => change({ name })}
         autoFocus={!initial.name}
       />

@@ -21,10 +21,13 @@ interface TrustProps {
 export function TrustInputs({ trust, onChange }: TrustProps): ReactNode {
   const [isAdding, setAdding] = useState(false);
   const { keys, receipts } = trust;
+  const given = [
+    'this phone’s key',
+    keys.length && plural(keys.length, 'other key'),
+    receipts.length && plural(receipts.length, 'receipt'),
+  ];
   return (
-    <Labelled
-      label={`Compared with this phone’s key, ${plural(keys.length, 'other key')} and ${plural(receipts.length, 'receipt')}`}
-    >
+    <Labelled label={`Compared with ${given.filter(Boolean).join(', ')}`}>
       <Button icon="add" label="Add a fingerprint or receipt" onPress={() => setAdding(true)} />
       {trust !== NO_TRUST && <Button icon="close" label="Forget them" onPress={() => onChange(NO_TRUST)} />}
       {isAdding && (

@@ -40,6 +40,7 @@ export function MediaInput({
   const access = useAccess(type === 'audio' ? sound.access : scanner.access);
   const [isRecording, setRecording] = useState(false);
   const { run } = useAction();
+  const hasHardware = access.state !== 'noHardware';
   const isBlocked = access.obstacle !== null;
 
   function attach(via: MediaOrigin['via'], pick: () => Promise<PickedFile | null>): Promise<void> {
@@ -58,8 +59,10 @@ export function MediaInput({
       {cell?.origin && <Hint>{describeValue(cell.value, cell.origin)}</Hint>}
       {isAttaching && <Notice icon="hourglass-empty" text="Copying and hashing the file…" />}
       <ButtonRow>
-        {type === 'photo' && <Button icon="photo-camera" label="Take photo" disabled={isBlocked} onPress={takePhoto} />}
-        {type === 'audio' && (
+        {type === 'photo' && hasHardware && (
+          <Button icon="photo-camera" label="Take photo" disabled={isBlocked} onPress={takePhoto} />
+        )}
+        {type === 'audio' && hasHardware && (
           <Button icon="mic" label="Record" disabled={isBlocked} onPress={() => access.ask().then(setRecording)} />
         )}
         {type === 'photo' ? (

@@ -11,6 +11,7 @@ import type { Entry, Value } from '@/types/value';
 import { nowIso } from '@/utils/time';
 
 const TYPING: Partial<Record<ColumnType, { keypad: Keypad; placeholder?: string }>> = {
+  text: { keypad: 'prose' },
   integer: { keypad: 'number' },
   decimal: { keypad: 'number' },
   datetime: { keypad: 'figures', placeholder: 'YYYY-MM-DD HH:MM' },

@@ -1,7 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Page } from '@/components/kit/Page';
 import { TextField } from '@/components/kit/TextField';
-import { useAction } from '@/hooks/useAction';
+import { useEdits } from '@/hooks/useEdits';
 
 interface NamePageProps {
   title: string;
@@ -10,12 +10,23 @@ interface NamePageProps {
 }
 
 export function NamePage({ title, initial = '', onSave }: NamePageProps): ReactNode {
-  const [name, setName] = useState(initial);
-  const { run, problem } = useAction();
+  const {
+    value: { name },
+    change,
+    run,
+    problem,
+  } = useEdits({ name: initial });
   const save = (): Promise<void> => run(() => onSave(name));
   return (
     <Page title={title} action={{ icon: 'check', label: 'Save', onPress: save }}>
-      <TextField label="Name" value={name} onChange={setName} onSubmit={save} error={problem} autoFocus />
+      <TextField
+        label="Name"
+        value={name}
+        onChange={(typed) => change({ name: typed })}
+        onSubmit={save}
+        error={problem}
+        autoFocus
+      />
     </Page>
   );
 }

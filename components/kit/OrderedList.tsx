@@ -61,6 +61,7 @@ export function OrderedList<Item>({ items, describe, onOpen, onReorder }: Ordere
         rowGap={SPACE.small}
         customHandle
         dragActivationDelay={0}
+        dragActivationFailOffset={10 * TARGET}
         overDrag="vertical"
         activeItemScale={1}
         activeItemShadowOpacity={0}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BigButton, type Command, type IconCommand } from '@/components/kit/Buttons';
 import { EdgeSwipe } from '@/components/kit/EdgeSwipe';
@@ -55,7 +55,7 @@ export function Page({ title, isTab, onBack, action, problem, banner, foot, fill
           ) : (
             <KeyboardAwareScrollView
               tabIndex={0}
-              bottomOffset={2 * TARGET}
+              bottomOffset={(foot ? 3 : 1.5) * TARGET}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
@@ -64,7 +64,11 @@ export function Page({ title, isTab, onBack, action, problem, banner, foot, fill
           )}
           {back && <EdgeSwipe onSwipe={back} />}
         </View>
-        {foot && <BigButton {...foot} />}
+        {foot && (
+          <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ backgroundColor: frame.backgroundColor }}>
+            <BigButton {...foot} />
+          </KeyboardStickyView>
+        )}
       </View>
     </SheetHost>
   );

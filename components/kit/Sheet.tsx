@@ -19,6 +19,15 @@ const HostContext = createContext<(id: string, sheet: ReactNode) => void>(() => 
 /** How the sheet that a page is in gets closed. Null for a page that is a route. */
 export const CloseContext = createContext<(() => void) | null>(null);
 
+/** Keeps screen readers and the keyboard out of what something else covers. */
+export function Layer({ isCovered, children }: PropsWithChildren<{ isCovered: boolean }>): ReactNode {
+  return (
+    <View style={styles.under} aria-hidden={isCovered} {...{ inert: isCovered }}>
+      {children}
+    </View>
+  );
+}
+
 export function SheetHost({ children }: PropsWithChildren): ReactNode {
   const [sheets, setSheets] = useState<Record<string, ReactNode>>({});
   const show = useCallback((id: string, sheet: ReactNode) => {
@@ -27,9 +36,7 @@ export function SheetHost({ children }: PropsWithChildren): ReactNode {
   const isCovered = Object.keys(sheets).length > 0;
   return (
     <HostContext value={show}>
-      <View style={styles.under} aria-hidden={isCovered} {...{ inert: isCovered }}>
-        {children}
-      </View>
+      <Layer isCovered={isCovered}>{children}</Layer>
       {Object.entries(sheets).map(([id, sheet]) => (
         <View key={id} style={StyleSheet.absoluteFill}>
           {sheet}

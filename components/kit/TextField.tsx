@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
 import { IconButton } from '@/components/kit/Buttons';
 import { Hint, Labelled } from '@/components/kit/Labelled';
 import { usePalette } from '@/contexts/palette';
@@ -10,10 +10,14 @@ const EXACT: TextInputProps = { autoCapitalize: 'none', autoCorrect: false, spel
 // iOS's number pads have no minus sign. Android's has one, but on some phones no space or colon.
 const KEYPADS = {
   words: { autoCorrect: false },
+  prose: { autoCorrect: false, multiline: true },
   code: EXACT,
   number: { ...EXACT, keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric' },
   figures: { ...EXACT, keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default' },
 } satisfies Record<string, TextInputProps>;
+
+// Phones do this unasked.
+const GROWS_WITH_TEXT = { fieldSizing: 'content' } as TextStyle;
 
 export type Keypad = keyof typeof KEYPADS;
 
@@ -51,10 +55,11 @@ export function TextField({
           value={value}
           onChangeText={onChange}
           onSubmitEditing={() => onSubmit?.()}
+          blurOnSubmit={keypad !== 'prose' || onSubmit !== undefined}
           placeholderTextColor={grey}
           cursorColor={ink}
           selectionColor={grey}
-          style={[styles.input, { color: ink }]}
+          style={[styles.input, GROWS_WITH_TEXT, { color: ink }]}
         />
         {value !== '' && <IconButton icon="close" size={20} label={`Clear ${label}`} onPress={() => onChange('')} />}
       </View>
@@ -69,7 +74,9 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: TARGET,
-    padding: 0,
+    maxHeight: 5 * TARGET,
+    paddingHorizontal: 0,
+    paddingVertical: 11,
     fontFamily: FONT,
     fontSize: TYPE.large,
     outlineStyle: 'solid',

@@ -11,6 +11,12 @@ interface WordsProps extends TextProps {
 
 export function Words({ size = 'body', tone = 'ink', centred, style, ...text }: WordsProps): ReactNode {
   const fontSize = TYPE[size];
-  const look = { fontFamily: FONT, fontSize, lineHeight: Math.round(fontSize * 1.3), color: usePalette()[tone] };
+  const look = {
+    minWidth: 0,
+    fontFamily: FONT,
+    fontSize,
+    lineHeight: Math.round(fontSize * 1.3),
+    color: usePalette()[tone],
+  };
   return <Text {...text} style={[look, centred && { textAlign: 'center' }, style]} />;
 }

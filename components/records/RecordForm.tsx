@@ -20,6 +20,7 @@ export function RecordForm({ form }: { form: Form }): ReactNode {
   const [repeats, setRepeats] = useState(false);
   const [savedSeq, setSavedSeq] = useState<number>();
   const { run, problem } = useAction();
+  const sticky = columns.flatMap((column) => (column.sticky ? column.name : [])).join(', ');
   const [firstAtFault, ...others] = columns.filter(({ id }) => errors[id]);
   const reminder =
     firstAtFault && `Check “${firstAtFault.name}”${others.length > 0 ? ` and ${others.length} more` : ''}.`;
@@ -49,7 +50,7 @@ export function RecordForm({ form }: { form: Form }): ReactNode {
       {amends === undefined ? (
         <Toggle
           label="Repeat"
-          hint="Stay here after saving, and keep the sticky fields"
+          hint={`Stay here after saving${sticky && `, and keep ${sticky}`}`}
           isOn={repeats}
           onChange={setRepeats}
         />

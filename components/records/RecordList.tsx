@@ -53,7 +53,15 @@ export function RecordList({ table }: { table: Table }): ReactNode {
         renderItem={({ item }) => <RecordRow tableId={table.id} columns={table.columns} shown={item} />}
         ListHeaderComponent={
           <RecordsHeader table={table} isDrawn={!query.isPending}>
-            {table.newestSeq > 0 && <TextField label="Filter" keypad="code" value={filter} onChange={changeFilter} />}
+            {table.newestSeq > 0 && (
+              <TextField
+                label="Filter"
+                placeholder="Any text or number"
+                keypad="code"
+                value={filter}
+                onChange={changeFilter}
+              />
+            )}
           </RecordsHeader>
         }
         ListEmptyComponent={<View style={styles.nothing}>{nothing()}</View>}

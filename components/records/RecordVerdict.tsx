@@ -43,7 +43,6 @@ export function RecordVerdict({ detail }: { detail: RecordDetail }): ReactNode {
       )}
       {failure && <Hint>Reason: {failure.reason}</Hint>}
       {query.error && table.standing !== 'unavailable' && <Notice isProblem text={messageOf(query.error)} />}
-      <StandingNotice table={table} />
       <ButtonRow>
         <Button icon="refresh" label="Verify" onPress={query.refetch} />
         {status === 'current' && table.standing === 'open' && !detail.failure && (
@@ -53,6 +52,7 @@ export function RecordVerdict({ detail }: { detail: RecordDetail }): ReactNode {
           </>
         )}
       </ButtonRow>
+      <StandingNotice table={table} />
     </Group>
   );
 }

@@ -17,7 +17,6 @@ import { findTable, TableChoice } from '@/components/TableChoice';
 import { useDevice } from '@/contexts/device';
 import { useServices } from '@/contexts/services';
 import { useAccess } from '@/hooks/useAccess';
-import { useAction } from '@/hooks/useAction';
 import { useEdits } from '@/hooks/useEdits';
 import type { Database } from '@/store/databases';
 import type { Mapping } from '@/types/mapping';
@@ -36,10 +35,9 @@ export function MappingEditor({ initial, databases, isNew }: MappingEditorProps)
   const edits = useEdits(
     typeMapping(initial, findTable(databases, initial.tableId)?.columns ?? [], system.decimalMark),
   );
-  const { value: typed, change } = edits;
+  const { value: typed, change, run, problem } = edits;
   const [wasSubmitted, setSubmitted] = useState(false);
   const [sheet, setSheet] = useState<'device' | 'delete'>();
-  const { run, problem } = useAction();
   const table = findTable(databases, typed.tableId);
   const columns = table?.columns ?? [];
   const parsed = parseMapping(typed, columns, system.decimalMark);

@@ -9,6 +9,8 @@ import { Hint } from '@/components/kit/Labelled';
 import { Page } from '@/components/kit/Page';
 import { Radios } from '@/components/kit/Radios';
 import { useDevice } from '@/contexts/device';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useEdits } from '@/hooks/useEdits';
 import { useStored } from '@/hooks/useStored';
 import { mappings } from '@/store/definitions';
 import { isMediaType } from '@/types/column';
@@ -26,9 +28,8 @@ export function StepEditor({ step, hasNfc, onDone }: StepEditorProps): ReactNode
   const { column } = step;
   const { decimalMark } = useDevice().system;
   const { data: allMappings = [] } = useStored(['mappings'], mappings.list);
-  const [method, setMethod] = useState(step.method);
-  const [mappingId, setMappingId] = useState(step.mappingId);
-  const [entry, setEntry] = useState(() => fromPreset(column, step.default));
+  const edits = useEdits({ method: step.method, mappingId: step.mappingId, entry: fromPreset(column, step.default) });
+  const { method, mappingId, entry } = edits.value;
   const [errors, setErrors] = useState<FieldErrors>({});
   const sensors = allMappings
     .filter(({ readings }) => readings.some(({ columnId }) => columnId === column.id))
@@ -49,26 +50,35 @@ export function StepEditor({ step, hasNfc, onDone }: StepEditorProps): ReactNode
       onDone({ columnId: column.id, method, default: preset ?? null, mappingId: isSensor ? mappingId : null });
   }
 
+  const back = edits.isUnsaved() ? finish : undefined;
+  useBackButton(back);
+
   return (
-    <Page title={column.name} action={{ icon: 'check', label: 'Done', onPress: finish }}>
+    <Page onBack={back} title={column.name} action={{ icon: 'check', label: 'Done', onPress: finish }}>
       <Radios
         label="Capture method"
         options={methodsFor(column.type, hasNfc).map((value) => ({ value, title: METHOD_NAMES[value] }))}
         value={method}
-        onChange={setMethod}
+        onChange={(next) => edits.change({ method: next })}
       />
       {isSensor && (
         <Choice
           label="Sensor"
           options={sensors}
           value={mappingId}
-          onChange={setMappingId}
+          onChange={(next) => edits.change({ mappingId: next })}
           error={errors.mapping}
           emptyHint="Map a sensor to this column under Devices first."
         />
       )}
       {takesDefault && (
-        <TypedInput label="Default value" type={column.type} entry={entry} onChange={setEntry} error={errors.default} />
+        <TypedInput
+          label="Default value"
+          type={column.type}
+          entry={entry}
+          onChange={(next) => edits.change({ entry: next })}
+          error={errors.default}
+        />
       )}
       <Hint>
         {column.sticky

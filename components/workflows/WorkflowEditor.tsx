@@ -15,10 +15,11 @@ import { StepEditor } from '@/components/workflows/StepEditor';
 import { useDevice } from '@/contexts/device';
 import { useServices } from '@/contexts/services';
 import { useAccess } from '@/hooks/useAccess';
-import { useAction } from '@/hooks/useAction';
 import { useEdits } from '@/hooks/useEdits';
 import type { Database } from '@/store/databases';
+import { LIMITS } from '@/types/limits';
 import type { Step, Workflow } from '@/types/workflow';
+import { nameProblem } from '@/utils/names';
 
 interface WorkflowEditorProps {
   title: string;
@@ -36,13 +37,13 @@ function describeStep({ column, method, default: preset }: RunStep): { key: stri
 export function WorkflowEditor({ title, initial, databases }: WorkflowEditorProps): ReactNode {
   const { store } = useServices();
   const hasNfc = useAccess(useDevice().nfc.access).state !== 'noHardware';
-  const { value: workflow, change, isUnsaved, markSaved } = useEdits(initial);
+  const { value: workflow, change, isUnsaved, markSaved, run, problem } = useEdits(initial);
   const [opened, setOpened] = useState<RunStep | 'adding'>();
-  const { run, problem } = useAction();
   const table = findTable(databases, workflow.tableId);
   const steps = stepsOf(workflow, table?.columns ?? [], hasNfc);
   const unused = table?.columns.filter((column) => !steps.some((step) => step.column === column)) ?? [];
   const close = (): void => setOpened(undefined);
+  const nameError = problem && nameProblem(workflow.name, LIMITS.workflowName);
 
   async function save(): Promise<void> {
     await saveWorkflow(store, { ...workflow, steps });
@@ -56,8 +57,12 @@ export function WorkflowEditor({ title, initial, databases }: WorkflowEditorProp
   }
 
   return (
-    <Page title={title} problem={problem} action={{ icon: 'check', label: 'Save', onPress: () => run(save) }}>
-      <TextField label="Workflow name" value={workflow.name} onChange={(name) => change({ name })} />
+    <Page
+      title={title}
+      problem={nameError ? 'Check the name.' : problem}
+      action={{ icon: 'check', label: 'Save', onPress: () => run(save) }}
+    >
+      <TextField label="Workflow name" value={workflow.name} error={nameError} onChange={(name) => change({ name })} />
       <TableChoice
         databases={databases}
         table={table}

@@ -18,6 +18,16 @@
   scrollbar-width: thin;
   scrollbar-color: #808080 transparent;
 }
+.lens {
+  flex: 1;
+  padding: 8px;
+  text-align: center;
+  color: #ddd;
+  background: #22303c;
+  font:
+    12px system-ui,
+    sans-serif;
+}
 .panel {
   width: 420px;
   max-height: 100%;

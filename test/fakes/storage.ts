@@ -1,4 +1,5 @@
 import * as crypto from 'node:crypto';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { opensslChecking } from '@/device/adapters/checking';
@@ -14,7 +15,16 @@ export interface FolderDevice extends StorageDevice {
   databases: Database.Database[];
 }
 
-export function sqlOn(database: Database.Database): Sql {
+/** A keystore that another process can open. */
+export function fileKeystore(folder: string): FakeKeystore {
+  const path = join(folder, 'keystore.json');
+  const stored = existsSync(path) ? (JSON.parse(readFileSync(path, 'utf8')) as Record<string, string>) : {};
+  return new FakeKeystore(new Map(Object.entries(stored)), (entries) =>
+    writeFileSync(path, JSON.stringify(Object.fromEntries(entries), null, 2)),
+  );
+}
+
+function sqlOn(database: Database.Database): Sql {
   return {
     all: async (statement, parameters = []) => database.prepare(statement).all(...parameters) as never,
     run: async (statement, parameters = []) => void database.prepare(statement).run(...parameters),
