@@ -76,6 +76,7 @@ export function openFeed(pool: Pool, source: FeedSource, listener: FeedListener)
       if (wake) await shared.link.write(find(shared.link, source, wake.characteristicUuid), hexToBytes(wake.hex));
       if (isOver) return;
       if (mode === 'poll') stopPackets = poll(shared, characteristic, pollSec, onPacket, fail);
+      runningSince = performance.now();
       listener.onStatus({ state: 'running' });
     }
 

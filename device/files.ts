@@ -1,7 +1,7 @@
 export interface ByteSource {
   size: number;
-  /** Gives fewer bytes than asked for only at the end of the file. */
-  read(offset: number, length: number): Promise<Uint8Array>;
+  /** Gives fewer bytes than asked for only at the end of the file. It may put them in `room`, which is large enough. */
+  read(offset: number, length: number, room?: Uint8Array): Promise<Uint8Array>;
   close(): Promise<void>;
 }
 

@@ -13,9 +13,7 @@ import { type SchemaVersion, soundSchemas } from '@/proof/schema';
 import { checkerFor, ZEROS } from '@/proof/statement';
 import type { SealedRecord } from '@/types/record';
 import { hashChunks } from '@/utils/bytes';
-import { pacer } from '@/utils/pace';
-
-const BATCH_RECORDS = 512;
+import { BatchSizer, pacer } from '@/utils/pace';
 
 export interface Examination {
   archive: Archive;
@@ -97,13 +95,15 @@ export async function checkTable(exam: Examination, claim: ManifestTable, table:
 /** A missing page gives no records, and the walk then misses them. */
 async function* batchesOf({ archive, signal }: Examination, table: BundleTable): AsyncGenerator<unknown[]> {
   const pace = pacer(signal);
+  const sizer = new BatchSizer();
   for (const path of [null, ...table.pages]) {
     const member = path === null ? undefined : archive.take(path);
     const records = path === null ? [...table.records] : member ? await readJson(member, `“${path}”`, signal) : [];
     if (!Array.isArray(records)) throw new Unreadable(`“${path}” is not a list of records.`);
     while (records.length > 0) {
       await pace();
-      yield records.splice(0, BATCH_RECORDS);
+      yield records.splice(0, sizer.begin());
+      sizer.finish();
     }
   }
 }

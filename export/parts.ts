@@ -80,7 +80,7 @@ export async function* recordParts(packing: Packing, plan: TablePlan, stem: stri
     yield { path, chunks: full.close(), size: full.size };
   }
 
-  for await (const rows of recordBatches(packing.store.db, table.id, plan.rows, packing.signal)) {
+  for await (const rows of recordBatches(packing.store.db, table.id, plan.rows, packing)) {
     for (const row of rows) {
       if (page.size + (page === inline ? packing.inlineBytes : 0) >= PAGE_BYTES) yield* turnPage();
       page.add(row);
@@ -110,7 +110,7 @@ export function csvPart(
   separator: Separator,
 ): Part {
   async function* batches(): AsyncGenerator<SealedRecord[]> {
-    for await (const batch of recordBatches(packing.store.db, table.id, rows, packing.signal)) {
+    for await (const batch of recordBatches(packing.store.db, table.id, rows, packing)) {
       yield batch.map(drawable);
       packing.onWritten(batch.length);
     }

@@ -5,6 +5,7 @@ import { csvPart, mediaParts, type Packing, recordParts } from '@/export/parts';
 import { planTable, type TablePlan } from '@/export/plan';
 import { README } from '@/export/readme';
 import { writeZip } from '@/export/zip';
+import { signable } from '@/proof/canonical';
 import type { Failure } from '@/proof/failure';
 import { seal } from '@/proof/statement';
 import { type Database, noteExported, readDatabase } from '@/store/databases';
@@ -14,7 +15,6 @@ import type { Store } from '@/store/store';
 import type { Work } from '@/types/work';
 import { Refusal } from '@/utils/errors';
 import { safeStem, uniqueStems } from '@/utils/fileNames';
-import { wellFormed } from '@/utils/json';
 import { pacer } from '@/utils/pace';
 import { encodeUtf8 } from '@/utils/text';
 import { fileTime, nowIso } from '@/utils/time';
@@ -111,7 +111,7 @@ async function* allParts(
   const { sealer, publicKey } = await requireKeys(packing.store);
   const { id, name } = database;
   const facts = { createdAt: nowIso(), publicKey, database: { id, name }, range, media, csvSeparator, tables };
-  const manifest: Manifest = await seal(wellFormed({ kind: 'export', version: VERSION, ...facts } as const), sealer);
+  const manifest: Manifest = await seal(signable({ kind: 'export', version: VERSION, ...facts } as const), sealer);
   const opening = `{"format":"${FORMAT}","version":${VERSION},"manifest":${JSON.stringify(manifest)},"tables":[`;
   yield sizedPart(BUNDLE_PATH, [encodeUtf8(opening), ...body, encodeUtf8(']}')]);
 }

@@ -66,8 +66,9 @@ export async function writeZip(parts: AsyncIterable<Part>, sink: ByteSink): Prom
     const readable = new ReadableStream<Uint8Array>({
       async pull(controller) {
         const next = await iterator.next();
+        // A copy, since the stream reads ahead.
         if (next.done) controller.close();
-        else controller.enqueue(next.value);
+        else controller.enqueue(next.value.slice());
       },
     });
     // With a known size the entry needs no ZIP64, which some older tools lack.

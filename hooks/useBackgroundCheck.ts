@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/contexts/services';
@@ -10,6 +11,7 @@ const REST_MS = 1000;
 /** Keeps a table checked for as long as its screen is in front: all of it once, then whatever is added. */
 export function useBackgroundCheck(tableId: string, mayStart: boolean): { progress: Progress; problem?: string } {
   const { store } = useServices();
+  const client = useQueryClient();
   const isWanted = useIsFocused() && mayStart;
   const [progress] = useState(() => new Progress({ percent: 0 }));
   const [problem, setProblem] = useState<string>();
@@ -19,8 +21,12 @@ export function useBackgroundCheck(tableId: string, mayStart: boolean): { progre
     if (!isWanted) return;
     const leaving = new AbortController();
     let rest: ReturnType<typeof setTimeout>;
+    async function giveWay(): Promise<void> {
+      for (let waits = 0; waits < 20 && client.isFetching() > 0; waits += 1)
+        await new Promise((resolve) => setTimeout(resolve, 100));
+    }
     async function catchUp(): Promise<void> {
-      const work = { signal: leaving.signal, onProgress: progress.report };
+      const work = { signal: leaving.signal, onProgress: progress.report, giveWay };
       await verifyUnchecked(store, tableId, work);
       if (owesRecheck.current) await verifyAgain(store, tableId, work);
       owesRecheck.current = false;
@@ -37,7 +43,7 @@ export function useBackgroundCheck(tableId: string, mayStart: boolean): { progre
       clearTimeout(rest);
       leaving.abort();
     };
-  }, [store, tableId, isWanted, progress]);
+  }, [store, client, tableId, isWanted, progress]);
 
   return { progress, problem };
 }

@@ -1,4 +1,5 @@
 import canonicalize from 'canonicalize';
+import { isObject } from '@/utils/json';
 
 /** RFC 8785 canonical JSON. Throws for a value that has none. */
 export function canonicalJson(value: object): string {
@@ -18,4 +19,13 @@ function isInCanonicalOrder(value: unknown): boolean {
     previous = key;
   }
   return true;
+}
+
+/** A copy that is ready to be signed: in canonical order, and with half a surrogate pair as U+FFFD. */
+export function signable<Data>(data: Data): Data {
+  if (typeof data === 'string') return data.toWellFormed() as Data;
+  if (Array.isArray(data)) return data.map(signable) as Data;
+  if (!isObject(data)) return data;
+  const keys = Object.keys(data).filter((key) => data[key] !== undefined);
+  return Object.fromEntries(keys.sort().map((key) => [key, signable(data[key])])) as Data;
 }

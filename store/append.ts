@@ -1,5 +1,5 @@
 import type { Sql } from '@/device/sql';
-import { canonicalJson } from '@/proof/canonical';
+import { canonicalJson, signable } from '@/proof/canonical';
 import { sealRecord } from '@/proof/record';
 import { extendTable } from '@/store/commit';
 import { holdDraft, sealDraft } from '@/store/drafts';
@@ -29,15 +29,17 @@ export async function appendRecords(store: Store, addition: Addition): Promise<S
   for (const cell of rows.flatMap((cells) => Object.values(cells))) {
     if (cell?.file) await assertInPlace(store, tableId, cell.file);
   }
+  const reason = reasonValues(correction?.reason);
   const records: SealedRecord[] = [];
   await extendTable(store, tableId, async (table, sql, sealer) => {
     const target = correction ? (await requireCurrent(store, sql, table, correction.seq)).id : null;
     const voids = correction?.kind === 'void' ? target : null;
     const supersedes = correction?.kind === 'amend' ? target : null;
+    if (correction) await sql.run('REPLACE INTO corrected_records VALUES (?, ?, ?)', [target, tableId, correction.seq]);
     const createdAt = nowIso();
     let { head } = table;
     for (const cells of rows) {
-      const values = { ...(voids ? {} : recordValues(table.columns, cells)), ...reasonValues(correction?.reason) };
+      const values = signable({ ...(voids ? {} : recordValues(table.columns, cells)), ...reason });
       const payload = { tableId, seq: head.seq + 1, createdAt, values, source, supersedes, voids, prevHash: head.hash };
       const record = await sealRecord(payload, sealer);
       await insertRecord(sql, record, table.columns);

@@ -46,12 +46,19 @@ export async function readRecord(store: Store, tableId: string, seq: number): Pr
   const table = await readTable(store, tableId);
   const checked = await checkRecordAt(store, store.db, table, seq);
   const [shown] = (await withBadges(store, table, [checked])) as [ShownRecord];
-  const targetId = shown.record.voids ?? shown.record.supersedes;
-  const [target] = targetId
-    ? await store.db.all<{ seq: number }>('SELECT seq FROM records WHERE id = ? AND table_id = ?', [targetId, tableId])
-    : [];
+  const corrects = await seqOf(store, tableId, shown.record.voids ?? shown.record.supersedes);
   const failure = store.failures.get(tableId) ?? table.failure;
-  return { ...shown, table: { ...table, failure }, corrects: target?.seq ?? null };
+  return { ...shown, table: { ...table, failure }, corrects };
+}
+
+// Only corrected records are ever looked up by id, so they alone pay for an index.
+async function seqOf(store: Store, tableId: string, id: string | null): Promise<number | null> {
+  if (id === null) return null;
+  const [row] = await store.db.all<{ seq: number }>(
+    'SELECT seq FROM corrected_records JOIN records USING (table_id, seq, id) WHERE id = ? AND table_id = ?',
+    [id, tableId],
+  );
+  return row?.seq ?? null;
 }
 
 /** Verified takes a sound row in an open table that has passed a check and shown no fault since. */

@@ -33,9 +33,9 @@ export async function endFailedTransaction(sql: Sql): Promise<void> {
 
 export async function inTransaction(sql: Sql, task: () => Promise<void>): Promise<void> {
   try {
-    await sql.exec('BEGIN IMMEDIATE');
+    await sql.run('BEGIN IMMEDIATE');
     await task();
-    await sql.exec('COMMIT');
+    await sql.run('COMMIT');
   } catch (error) {
     inDoubt.add(sql);
     // Its error would hide the cause, and the next task tries again.

@@ -2,13 +2,14 @@
 
 import { z } from 'zod';
 import type { Sql } from '@/device/sql';
+import { signable } from '@/proof/canonical';
 import { openStatement, seal } from '@/proof/statement';
 import { requireKeys } from '@/store/keys';
 import { isOwnPath } from '@/store/media';
 import type { Store } from '@/store/store';
 import type { Draft, DraftSlot } from '@/types/draft';
 import type { Entries, Origin, Value } from '@/types/value';
-import { isObject, parseJson, wellFormed } from '@/utils/json';
+import { isObject, parseJson } from '@/utils/json';
 
 const entryShape = z.union([
   z.object({ typed: z.string() }),
@@ -73,7 +74,7 @@ export async function sealDraft(
 ): Promise<(sql: Sql) => Promise<void>> {
   if (!draft) return (sql) => sql.run('DELETE FROM drafts WHERE table_id = ? AND slot = ?', [tableId, slot]);
   const { sealer } = await requireKeys(store);
-  const statement = await seal(wellFormed({ kind: 'draft', tableId, slot, ...draft }), sealer);
+  const statement = await seal(signable({ kind: 'draft', tableId, slot, ...draft }), sealer);
   return (sql) => sql.run('INSERT OR REPLACE INTO drafts VALUES (?, ?, ?)', [tableId, slot, JSON.stringify(statement)]);
 }
 

@@ -46,9 +46,14 @@ const MIGRATIONS = [
     values_json TEXT NOT NULL,
     PRIMARY KEY (table_id, seq)
   );
-  CREATE INDEX records_by_id ON records (id, table_id);
+  CREATE INDEX records_by_text ON records (table_id, seq, search_text);
   CREATE INDEX corrections ON records (table_id, coalesce(voids, supersedes))
     WHERE coalesce(voids, supersedes) IS NOT NULL;
+  CREATE TABLE corrected_records (
+    id TEXT PRIMARY KEY,
+    table_id TEXT NOT NULL REFERENCES tables (id) ON DELETE CASCADE,
+    seq INTEGER NOT NULL
+  );
   CREATE TABLE media_files (
     id TEXT PRIMARY KEY,
     table_id TEXT NOT NULL REFERENCES tables (id) ON DELETE CASCADE,

@@ -29,6 +29,7 @@ export async function checkRecords(
   table: Table,
   rows: StoredRecord[],
 ): Promise<CheckedRecord[]> {
+  if (rows.length === 0) return [];
   const records = rows.map(drawable);
   const links = await readLinks(reader, table, records);
   const stored = await readCorrections(reader, table, records);

@@ -2,24 +2,17 @@
 
 import type { Sql, SqlValue } from '@/device/sql';
 import type { SealedRecord } from '@/types/record';
+import type { Work } from '@/types/work';
 import { parseJson } from '@/utils/json';
-import { pacer } from '@/utils/pace';
+import { BatchSizer, pacer } from '@/utils/pace';
 
 export type StoredRecord = Record<keyof SealedRecord, unknown>;
 export type Reader = Pick<Sql, 'all'>;
-
-const BATCH_ROWS = 512;
-const BATCH_CHARACTERS = 4_000_000;
 
 const SELECT_RECORDS = `
   SELECT id, table_id AS tableId, seq, created_at AS createdAt, values_json AS "values", source,
     supersedes, voids, prev_hash AS prevHash, hash, signature
   FROM records WHERE table_id = ?`;
-
-function withParsedValues(rows: StoredRecord[]): StoredRecord[] {
-  for (const row of rows) row.values = parseJson(row.values) ?? String(row.values);
-  return rows;
-}
 
 /** `clauses` follow the condition on the table. They are SQL of our own, never a user's text. */
 export async function selectRecords(
@@ -28,7 +21,9 @@ export async function selectRecords(
   clauses: string,
   parameters: SqlValue[] = [],
 ): Promise<StoredRecord[]> {
-  return withParsedValues(await reader.all<StoredRecord>(`${SELECT_RECORDS} ${clauses}`, [tableId, ...parameters]));
+  const rows = await reader.all<StoredRecord>(`${SELECT_RECORDS} ${clauses}`, [tableId, ...parameters]);
+  for (const row of rows) row.values = parseJson(row.values) ?? String(row.values);
+  return rows;
 }
 
 export async function newestRecord(reader: Reader, tableId: string): Promise<StoredRecord | undefined> {
@@ -50,29 +45,25 @@ export async function* recordBatches(
   reader: Reader,
   tableId: string,
   { from, to }: SeqRange,
-  signal?: AbortSignal,
+  { signal, giveWay }: Work,
 ): AsyncGenerator<StoredRecord[]> {
   const pace = pacer(signal);
-  const upTo = Number.isFinite(to) ? `AND seq <= ${to}` : '';
+  const [upTo, end] = Number.isFinite(to) ? ['AND seq <= ?', [to]] : ['', []];
   let start = Math.max(from, -Number.MAX_SAFE_INTEGER) as SqlValue;
   // A batch starts at the seq where the last one ended, less the rows seen there, so no repeated seq is missed.
   let seen = 0;
-  let limit = 16;
-  for (;;) {
+  for (const sizer = new BatchSizer(); ; sizer.finish()) {
+    await giveWay?.();
     await pace();
-    const rows = await reader.all<StoredRecord>(
-      `${SELECT_RECORDS} AND seq >= ? ${upTo} ORDER BY seq LIMIT ? OFFSET ?`,
-      [tableId, start, limit, seen],
-    );
+    const limit = sizer.begin();
+    const clauses = `AND seq >= ? ${upTo} ORDER BY seq LIMIT ? OFFSET ?`;
+    const rows = await selectRecords(reader, tableId, clauses, [start, ...end, limit, seen]);
     const last = rows.at(-1)?.seq as SqlValue | undefined;
     if (last === undefined) return;
-    const isLastBatch = rows.length < limit || !Number.isSafeInteger(last);
     seen = (last === start ? seen : 0) + rows.length - rows.findIndex((row) => row.seq === last);
     start = last;
-    const characters = rows.reduce((sum, row) => sum + String(row.values).length, 1);
-    limit = Math.min(BATCH_ROWS, Math.ceil((rows.length * BATCH_CHARACTERS) / characters));
-    yield withParsedValues(rows);
-    if (isLastBatch) return;
+    yield rows;
+    if (rows.length < limit || !Number.isSafeInteger(last)) return;
   }
 }
 

@@ -61,7 +61,7 @@ export async function redesignTable(store: Store, tableId: string, change: Parti
     const { databaseId, name, columns, head } = table;
     const design = acceptDesign({ name, columns, ...change }, await otherNames(sql, databaseId, tableId), table);
     await writeCopy(sql, tableId, design);
-    if (signedPart(design) === signedPart(table)) return head;
+    if (signedPart(design) === signedPart(table)) return undefined;
     const next = { databaseId, tableId, createdAt: nowIso(), afterSeq: head.seq, ...design };
     const schema = await sealSchema(next, table.schemas.at(-1), sealer);
     await insertSchema(sql, schema);

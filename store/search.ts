@@ -10,7 +10,16 @@ import { fold } from '@/utils/text';
 import { fileNameOf, originOf, reasonOf, valueText } from '@/utils/values';
 
 // Saves wait for one window at most.
-const WINDOW_ROWS = 10_000;
+const WINDOW_ROWS = 20_000;
+
+// The inner query reads only the index of texts, a fraction of the table's size.
+const IN_WINDOW = `AND seq IN (
+    SELECT seq FROM records WHERE table_id = ? AND seq <= ? AND seq > ? AND instr(search_text, ?)
+    ORDER BY seq DESC LIMIT ?
+  ) ORDER BY seq DESC`;
+
+// Nobody can type it, so no match runs from one column into the next.
+const SEPARATOR = '\u001f';
 
 // iOS cuts SQL text at a NUL. Many people write decimals with a comma.
 function searchable(text: string): string {
@@ -23,7 +32,7 @@ export function searchTextOf(columns: SignedColumn[], values: Values): string {
   const texts = columns.map(({ id, type }) =>
     isMediaType(type) ? (fileNameOf(originOf(values, id)) ?? '') : valueText(type, values[id]),
   );
-  return [...texts, reasonOf(values)].filter(Boolean).map(searchable).join('\n');
+  return searchable([...texts, reasonOf(values)].filter(Boolean).join(SEPARATOR));
 }
 
 export interface Search {
@@ -45,8 +54,9 @@ export async function findRecords(store: Store, tableId: string, search: Search)
   for (let top: number | null = from; top !== null && top > 0 && found.length < limit;) {
     await pace();
     const floor: number = top - WINDOW_ROWS;
-    const clauses = 'AND seq <= ? AND seq > ? AND instr(search_text, ?) ORDER BY seq DESC LIMIT ?';
-    found.push(...(await selectRecords(store.db, tableId, clauses, [top, floor, needle, limit - found.length])));
+    found.push(
+      ...(await selectRecords(store.db, tableId, IN_WINDOW, [tableId, top, floor, needle, limit - found.length])),
+    );
     const [next] = await store.db.all<{ seq: number | null }>(
       'SELECT max(seq) AS seq FROM records WHERE table_id = ? AND seq <= ?',
       [tableId, floor],

@@ -144,7 +144,7 @@ async function readSchemas(
   checker: Checker,
 ): Promise<{ stored: unknown[]; sound: SchemaVersion[] }> {
   const texts = await storedSchemas(sql, tableId);
-  const source = JSON.stringify([publicKey, texts]);
+  const source = [publicKey, texts.length, ...texts].join('\0');
   const cached = store.schemas.get(tableId);
   if (cached?.source === source) return cached;
   const stored = texts.map((text) => parseJson(text) ?? text);

@@ -2,7 +2,6 @@ import { isMediaType, type SignedColumn } from '@/types/column';
 import type { Values } from '@/types/record';
 import type { Cell, Cells, Origin } from '@/types/value';
 import { Refusal } from '@/utils/errors';
-import { wellFormed } from '@/utils/json';
 import { valueProblem } from '@/utils/values';
 
 /** Why the column can't take the cell, or undefined when it can. */
@@ -12,7 +11,7 @@ export function cellProblem(column: SignedColumn, cell: Cell | undefined): strin
   return valueProblem(column.type, cell.value);
 }
 
-/** A record's `values`, as they are signed. Throws a Refusal that names the first column at fault. */
+/** A record's `values`. Throws a Refusal that names the first column at fault. */
 export function recordValues(columns: SignedColumn[], cells: Cells): Values {
   const values: Values = {};
   const origins: Record<string, Origin> = {};
@@ -28,11 +27,11 @@ export function recordValues(columns: SignedColumn[], cells: Cells): Values {
   }
   if (Object.keys(values).length === 0) throw new Refusal('Fill in at least one field.');
   if (Object.keys(origins).length > 0) values.$origin = origins;
-  return wellFormed(values);
+  return values;
 }
 
 export function reasonValues(typed = ''): Values {
-  const reason = typed.trim().toWellFormed();
+  const reason = typed.trim();
   if (reason === '') return {};
   const problem = valueProblem('text', reason);
   if (problem) throw new Refusal(`Reason: ${problem}`);

@@ -95,7 +95,7 @@ async function walk(store: Store, table: Table, after: Pass | undefined, work: W
     { databaseId: table.databaseId, first, lastSeq: head.seq, lastHash: head.hash, schemaHash: head.schemaHash },
     {
       schemas: table.storedSchemas,
-      batches: recordBatches(store.db, table.id, range, work.signal),
+      batches: recordBatches(store.db, table.id, range, work),
       async isMediaIntact(sha256) {
         if (!intactFiles.has(sha256) && (await isMediaIntact(store, table.id, sha256, work.signal))) {
           intactFiles.add(sha256);

@@ -7,12 +7,13 @@ const CHUNK_BYTES = 256 * 1024;
 
 export type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
-/** Reads a file from start to end without holding up the screen. */
+/** Reads a file from start to end without holding up the screen. A chunk is good only until the next is asked for. */
 export async function* chunksOf(source: ByteSource, signal?: AbortSignal): AsyncGenerator<Uint8Array> {
   const pace = pacer(signal);
+  const room = new Uint8Array(Math.min(CHUNK_BYTES, source.size));
   for (let offset = 0; offset < source.size; offset += CHUNK_BYTES) {
     await pace();
-    yield await source.read(offset, Math.min(CHUNK_BYTES, source.size - offset));
+    yield await source.read(offset, Math.min(CHUNK_BYTES, source.size - offset), room);
   }
 }
 

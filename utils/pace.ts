@@ -13,3 +13,19 @@ export function pacer(signal?: AbortSignal): () => Promise<void> {
     stopIfCancelled(signal);
   };
 }
+
+/** Sizes each batch to take about one turn, however fast the phone and however large the records. */
+export class BatchSizer {
+  private size = 16;
+  private begunAt = 0;
+
+  begin(): number {
+    this.begunAt = performance.now();
+    return this.size;
+  }
+
+  finish(): void {
+    const growth = Math.min(2, TURN_MS / (performance.now() - this.begunAt));
+    this.size = Math.min(512, Math.max(16, Math.round(this.size * growth)));
+  }
+}

@@ -12,7 +12,7 @@ const text = z
   .string()
   .min(1)
   .refine(
-    (value) => lengthOf(value) <= LIMITS.textLength,
+    (value) => value.length <= LIMITS.textLength || lengthOf(value) <= LIMITS.textLength,
     `Text can have at most ${formatCount(LIMITS.textLength)} characters.`,
   );
 const time = z.iso.datetime({ precision: 3 });

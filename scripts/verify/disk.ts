@@ -1,4 +1,5 @@
-import { open, readdir, stat } from 'node:fs/promises';
+import { closeSync, openSync, readSync } from 'node:fs';
+import { readdir, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import type { ByteSource } from '@/device/files';
 import { BUNDLE_PATH, Unreadable } from '@/export/format';
@@ -8,15 +9,14 @@ import { closing } from '@/utils/bytes';
 export async function openFile(path: string): Promise<ByteSource> {
   const stats = await stat(path);
   if (!stats.isFile()) throw new Unreadable(`“${path}” is not an ordinary file.`);
-  const handle = await open(path);
+  const file = openSync(path, 'r');
   return {
     size: stats.size,
-    async read(offset, length) {
-      const bytes = new Uint8Array(length);
-      const { bytesRead } = await handle.read(bytes, 0, length, offset);
-      return bytes.subarray(0, bytesRead);
+    // Synchronous, since the thread pool is busy with signatures.
+    async read(offset, length, bytes = new Uint8Array(length)) {
+      return bytes.subarray(0, readSync(file, bytes, 0, length, offset));
     },
-    close: () => handle.close(),
+    close: async () => closeSync(file),
   };
 }
 

@@ -25,9 +25,26 @@ export function fileKeystore(folder: string): FakeKeystore {
 }
 
 function sqlOn(database: Database.Database): Sql {
+  const prepared: Record<string, Database.Statement> = {};
+  const columnNames: Record<string, string[]> = {};
+  const prepare = (statement: string): Database.Statement => (prepared[statement] ??= database.prepare(statement));
   return {
-    all: async (statement, parameters = []) => database.prepare(statement).all(...parameters) as never,
-    run: async (statement, parameters = []) => void database.prepare(statement).run(...parameters),
+    // As expo-sqlite does, it takes rows as lists and names their values in JavaScript.
+    async all(statement, parameters = []) {
+      const names = (columnNames[statement] ??= prepare(statement)
+        .columns()
+        .map(({ name }) => name));
+      return (
+        prepare(statement)
+          .raw()
+          .all(...parameters) as unknown[][]
+      ).map((values) => {
+        const row: Record<string, unknown> = {};
+        names.forEach((name, index) => (row[name] = values[index]));
+        return row as never;
+      });
+    },
+    run: async (statement, parameters = []) => void prepare(statement).run(...parameters),
     exec: async (script) => void database.exec(script),
   };
 }
