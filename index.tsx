@@ -18,7 +18,7 @@ import type { ReactNode } from 'react';
 import { AppState, BackHandler, PermissionsAndroid, Platform } from 'react-native';
 import BackgroundActions from 'react-native-background-actions';
 import { BleManager } from 'react-native-ble-plx';
-import QuickCrypto from 'react-native-quick-crypto';
+import QuickCrypto, { Buffer as QuickBuffer } from 'react-native-quick-crypto';
 import { Root } from '@/components/Root';
 import { awakeScreen, foregroundService } from '@/device/adapters/background';
 import { plxBluetooth } from '@/device/adapters/bluetooth';
@@ -57,7 +57,7 @@ const device: Device = {
   keystore: secureKeystore(SecureStore),
   files: documentFiles(FileSystem, storage),
   sealing: expoSealing(Crypto),
-  checking: opensslChecking(QuickCrypto),
+  checking: opensslChecking(QuickCrypto, QuickBuffer),
   system: phoneSystem(
     {
       haptics: Haptics,

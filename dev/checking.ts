@@ -1,5 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import { base64 } from '@scure/base';
 import type { Checking } from '@/device/crypto';
 import { toSpki } from '@/proof/keys';
 import { encodeUtf8 } from '@/utils/text';
@@ -12,10 +13,17 @@ export const browserChecking: Checking = {
     return { update: (bytes) => void hash.update(bytes), hex: () => bytesToHex(hash.digest()) };
   },
   verifierFor(publicKey) {
-    const key = crypto.subtle.importKey('spki', toSpki(publicKey) as BufferSource, 'Ed25519', false, ['verify']);
+    const key = crypto.subtle.importKey('spki', base64.decode(toSpki(publicKey)) as BufferSource, 'Ed25519', false, [
+      'verify',
+    ]);
     return {
       verify: async (hash, signature) =>
-        crypto.subtle.verify('Ed25519', await key, signature as BufferSource, hash as BufferSource),
+        crypto.subtle.verify(
+          'Ed25519',
+          await key,
+          base64.decode(signature) as BufferSource,
+          hexToBytes(hash) as BufferSource,
+        ),
     };
   },
 };

@@ -2,7 +2,7 @@
 // value, media and signature; then the end of the chain; then the schema chain. The first failure counts.
 
 import { type Failure, SCHEMA_FAILURE } from '@/proof/failure';
-import { linkOrValueFault, type Place } from '@/proof/record';
+import { linkOrValueFault, type Place, valuesOf } from '@/proof/record';
 import { isWholeSchemaChain, schemaAt, soundSchemas } from '@/proof/schema';
 import { type Checker, isSigned } from '@/proof/statement';
 import { isMediaType } from '@/types/column';
@@ -34,6 +34,8 @@ interface Batch {
   failure: Failure | null;
 }
 
+const BATCHES_AHEAD = 3;
+
 export async function verifyChain(claim: Claim, evidence: Evidence, checker: Checker): Promise<Failure | null> {
   // Read first, since only signed versions may say which columns hold files.
   const schemas = await soundSchemas(evidence.schemas, claim.first.tableId, checker);
@@ -42,6 +44,7 @@ export async function verifyChain(claim: Claim, evidence: Evidence, checker: Che
     columns: version.columns.filter((column) => isMediaType(column.type)),
   }));
   const next = { ...claim.first };
+  const pending: Batch[] = [];
 
   async function begin(candidates: readonly unknown[]): Promise<Batch> {
     const records: SealedRecord[] = [];
@@ -50,8 +53,8 @@ export async function verifyChain(claim: Claim, evidence: Evidence, checker: Che
       const record = candidate as SealedRecord;
       let reason = next.seq > claim.lastSeq ? 'link' : linkOrValueFault(candidate, next, checker);
       for (const { id } of schemaAt(mediaSchemas, next.seq)?.columns ?? []) {
-        if (reason || record.values[id] === undefined) continue;
-        const sha256 = record.values[id];
+        const sha256 = reason ? undefined : valuesOf(record)[id];
+        if (sha256 === undefined) continue;
         if (typeof sha256 !== 'string' || !(await evidence.isMediaIntact(sha256))) reason = 'media';
       }
       if (reason) {
@@ -63,16 +66,19 @@ export async function verifyChain(claim: Claim, evidence: Evidence, checker: Che
       next.prevHash = record.hash;
     }
     const signatures = Promise.all(records.map((record) => isSigned(record, checker)));
-    // `finish` meets any rejection, unless an earlier failure has ended the walk.
+    // `finishAllBut` meets any rejection, unless an earlier failure has ended the walk.
     signatures.catch(() => undefined);
     return { records, signatures, failure };
   }
 
-  async function finish({ records, signatures, failure }: Batch): Promise<Failure | null> {
-    const forged = records[(await signatures).indexOf(false)];
-    if (forged) return { seq: forged.seq, reason: 'signature' };
-    evidence.onSound(records);
-    return failure;
+  async function finishAllBut(newest: number): Promise<Failure | null> {
+    for (const { records, signatures, failure } of pending.splice(0, pending.length - newest)) {
+      const forged = records[(await signatures).indexOf(false)];
+      if (forged) return { seq: forged.seq, reason: 'signature' };
+      evidence.onSound(records);
+      if (failure) return failure;
+    }
+    return null;
   }
 
   function wrongEnd(): Failure | null {
@@ -80,16 +86,14 @@ export async function verifyChain(claim: Claim, evidence: Evidence, checker: Che
     return isAtEnd && next.prevHash !== claim.lastHash ? { seq: claim.lastSeq, reason: 'link' } : null;
   }
 
-  // One batch is read and hashed while the signatures of the one before are on other threads.
-  let pending = await begin([]);
+  // A batch is read and hashed while the signatures of those before it are on other threads.
   for await (const candidates of evidence.batches) {
     const batch = await begin(candidates);
-    const failure = await finish(pending);
+    pending.push(batch);
+    const failure = await finishAllBut(batch.failure ? 0 : BATCHES_AHEAD);
     if (failure) return failure;
-    pending = batch;
-    if (batch.failure) break;
   }
-  const failure = (await finish(pending)) ?? wrongEnd();
+  const failure = (await finishAllBut(0)) ?? wrongEnd();
   if (failure) return failure;
   if (next.seq <= claim.lastSeq) return { seq: next.seq, reason: 'link' };
   return isWholeSchemaChain(schemas, { ...claim, count: evidence.schemas.length }) ? null : SCHEMA_FAILURE;

@@ -11,9 +11,9 @@ export interface Signer {
   sign(hash: Uint8Array): Uint8Array;
 }
 
-/** Checks RFC 8032 signatures by one key. It rejects only when the check itself could not run. */
+/** Checks well-formed RFC 8032 signatures by one key. It rejects only when the check itself could not run. */
 export interface Verifier {
-  verify(hash: Uint8Array, signature: Uint8Array): Promise<boolean>;
+  verify(hexHash: string, base64Signature: string): Promise<boolean>;
 }
 
 /** Stands for a key that nobody vouches for. */
@@ -38,12 +38,13 @@ export function parseFingerprint(typed: string): string | null {
   return /^[0-9A-F]{32}$/.test(digits) ? inGroups(digits, 4) : null;
 }
 
-export function toSpki(publicKey: string): Uint8Array {
-  return base64.decode(SPKI_PREFIX + publicKey);
+/** The key as a SubjectPublicKeyInfo, in base64. */
+export function toSpki(publicKey: string): string {
+  return SPKI_PREFIX + publicKey;
 }
 
 export function toPem(publicKey: string): string {
-  return `-----BEGIN PUBLIC KEY-----\n${SPKI_PREFIX}${publicKey}\n-----END PUBLIC KEY-----\n`;
+  return `-----BEGIN PUBLIC KEY-----\n${toSpki(publicKey)}\n-----END PUBLIC KEY-----\n`;
 }
 
 export function parsePem(text: string): string | null {

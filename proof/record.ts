@@ -1,11 +1,25 @@
 // A record is a statement of {tableId, seq, createdAt, values, source, supersedes, voids, prevHash}
 // plus `id`: the first 16 bytes of its hash as a UUID of version 8.
 
+import { canonicalJson } from '@/proof/canonical';
 import { type Checker, hashesTo, isSigned, seal, type Sealer } from '@/proof/statement';
-import { type RecordPayload, type SealedRecord, SOURCES, type Source } from '@/types/record';
+import { type RecordPayload, type SealedRecord, SOURCES, type Source, type Values } from '@/types/record';
 import { isObject } from '@/utils/json';
 
 const RECORD_KEY_COUNT = 11;
+
+/**
+ * A record's `values` as the text that the phone stores, which is their canonical JSON unless it was changed.
+ * It is hashed as it stands, since parsing it and writing it again is most of what a check costs beside the signature.
+ */
+export class ValuesText {
+  constructor(readonly text: string) {}
+}
+
+/** Call this only for a record that matches its hash. */
+export function valuesOf({ values }: SealedRecord): Values {
+  return values instanceof ValuesText ? (JSON.parse(values.text) as Values) : values;
+}
 
 function idOf(hash: string): string {
   const variant = '89ab'[parseInt(hash.charAt(16), 16) & 3];
@@ -15,6 +29,17 @@ function idOf(hash: string): string {
 function payloadOf(record: RecordPayload): RecordPayload {
   const { createdAt, prevHash, seq, source, supersedes, tableId, values, voids } = record;
   return { createdAt, prevHash, seq, source, supersedes, tableId, values, voids };
+}
+
+function payloadText(record: RecordPayload): string {
+  const payload = payloadOf(record);
+  const { values } = payload;
+  if (!(values instanceof ValuesText)) return canonicalJson(payload);
+  payload.values = {};
+  const text = canonicalJson(payload);
+  // Quotes inside strings are escaped, so only the key itself can match.
+  const at = text.lastIndexOf('"values":{}') + '"values":'.length;
+  return text.slice(0, at) + values.text + text.slice(at + '{}'.length);
 }
 
 export async function sealRecord(payload: RecordPayload, sealer: Sealer): Promise<SealedRecord> {
@@ -44,7 +69,7 @@ function hasRecordShape(candidate: unknown): candidate is SealedRecord {
 export function matchesItsHash(candidate: unknown, checker: Checker): candidate is SealedRecord {
   return (
     hasRecordShape(candidate) &&
-    hashesTo(payloadOf(candidate), candidate.hash, checker) &&
+    hashesTo(() => payloadText(candidate), candidate.hash, checker) &&
     candidate.id === idOf(candidate.hash)
   );
 }

@@ -37,10 +37,10 @@ export async function seal<Payload extends object>(payload: Payload, sealer: Sea
   return { ...payload, hash, signature: base64.encode(sealer.signer.sign(hexToBytes(hash))) };
 }
 
-export function hashesTo(payload: object, hash: string, checker: Checker): boolean {
+export function hashesTo(write: () => string, hash: string, checker: Checker): boolean {
   let text: string;
   try {
-    text = canonicalJson(payload);
+    text = write();
   } catch {
     // What has no canonical form, such as half a surrogate pair, was never signed.
     return false;
@@ -52,7 +52,7 @@ export function hashesTo(payload: object, hash: string, checker: Checker): boole
 export function isSigned({ hash, signature }: Seal, checker: Checker): Promise<boolean> {
   // One spelling for each signature: the last digit's four spare bits are zero.
   if (typeof signature !== 'string' || !/^[A-Za-z0-9+/]{85}[AQgw]==$/.test(signature)) return Promise.resolve(false);
-  return checker.verifier.verify(hexToBytes(hash), base64.decode(signature));
+  return checker.verifier.verify(hash, signature);
 }
 
 /** The statement, when it has the shape, its own hash and a good signature. Otherwise null. */
@@ -64,5 +64,7 @@ export async function openStatement<Statement extends Seal>(
   const statement = shape.safeParse(candidate).data;
   if (!statement) return null;
   const { hash, signature, ...payload } = candidate as Statement;
-  return hashesTo(payload, hash, checker) && (await isSigned({ hash, signature }, checker)) ? statement : null;
+  return hashesTo(() => canonicalJson(payload), hash, checker) && (await isSigned({ hash, signature }, checker))
+    ? statement
+    : null;
 }

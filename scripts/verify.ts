@@ -32,7 +32,7 @@ async function verify(args: string[]): Promise<Report> {
   if (positionals.length !== 1) throw new Unreadable(`Name one export. ${USAGE}`);
   const path = userPath(positionals[0] as string);
   const request: CheckRequest = {
-    checking: opensslChecking(crypto),
+    checking: opensslChecking(crypto, Buffer),
     keys: await Promise.all(values.key.map(readKey)),
     receipts: await Promise.all(values.receipt.map(readText)),
     onProgress: (done, total) => showProgress(`Checked ${formatCount(done)} of ${formatCount(total)} records`),

@@ -1,6 +1,7 @@
 // Reads records and schema versions as they are stored. Nothing here is checked or trusted.
 
 import type { Sql, SqlValue } from '@/device/sql';
+import { ValuesText } from '@/proof/record';
 import type { SealedRecord } from '@/types/record';
 import type { Work } from '@/types/work';
 import { parseJson } from '@/utils/json';
@@ -14,20 +15,27 @@ const SELECT_RECORDS = `
     supersedes, voids, prev_hash AS prevHash, hash, signature
   FROM records WHERE table_id = ?`;
 
+/** How `values` is given: parsed, or as text for a check that needn't look inside. */
+type ValuesForm = 'parsed' | 'text';
+
 /** `clauses` follow the condition on the table. They are SQL of our own, never a user's text. */
 export async function selectRecords(
   reader: Reader,
   tableId: string,
   clauses: string,
   parameters: SqlValue[] = [],
+  form: ValuesForm = 'parsed',
 ): Promise<StoredRecord[]> {
   const rows = await reader.all<StoredRecord>(`${SELECT_RECORDS} ${clauses}`, [tableId, ...parameters]);
-  for (const row of rows) row.values = parseJson(row.values) ?? String(row.values);
+  for (const row of rows) {
+    if (typeof row.values !== 'string') row.values = String(row.values);
+    else row.values = form === 'text' ? new ValuesText(row.values) : (parseJson(row.values) ?? row.values);
+  }
   return rows;
 }
 
 export async function newestRecord(reader: Reader, tableId: string): Promise<StoredRecord | undefined> {
-  return (await selectRecords(reader, tableId, 'ORDER BY seq DESC LIMIT 1'))[0];
+  return (await selectRecords(reader, tableId, 'ORDER BY seq DESC LIMIT 1', [], 'text'))[0];
 }
 
 export async function recordAt(reader: Reader, tableId: string, seq: number): Promise<StoredRecord | undefined> {
@@ -46,6 +54,7 @@ export async function* recordBatches(
   tableId: string,
   { from, to }: SeqRange,
   { signal, giveWay }: Work,
+  form?: ValuesForm,
 ): AsyncGenerator<StoredRecord[]> {
   const pace = pacer(signal);
   const [upTo, end] = Number.isFinite(to) ? ['AND seq <= ?', [to]] : ['', []];
@@ -57,7 +66,7 @@ export async function* recordBatches(
     await pace();
     const limit = sizer.begin();
     const clauses = `AND seq >= ? ${upTo} ORDER BY seq LIMIT ? OFFSET ?`;
-    const rows = await selectRecords(reader, tableId, clauses, [start, ...end, limit, seen]);
+    const rows = await selectRecords(reader, tableId, clauses, [start, ...end, limit, seen], form);
     const last = rows.at(-1)?.seq as SqlValue | undefined;
     if (last === undefined) return;
     seen = (last === start ? seen : 0) + rows.length - rows.findIndex((row) => row.seq === last);

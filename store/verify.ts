@@ -26,7 +26,7 @@ export interface Verification {
 
 export interface Walk extends Work {
   /** Receives every record that has passed, in order. */
-  onSound?(records: SealedRecord[]): void;
+  onSound?(records: Omit<SealedRecord, 'values'>[]): void;
 }
 
 /** Checks every record, file and schema version of a table against its trusted head. */
@@ -95,7 +95,7 @@ async function walk(store: Store, table: Table, after: Pass | undefined, work: W
     { databaseId: table.databaseId, first, lastSeq: head.seq, lastHash: head.hash, schemaHash: head.schemaHash },
     {
       schemas: table.storedSchemas,
-      batches: recordBatches(store.db, table.id, range, work),
+      batches: recordBatches(store.db, table.id, range, work, 'text'),
       async isMediaIntact(sha256) {
         if (!intactFiles.has(sha256) && (await isMediaIntact(store, table.id, sha256, work.signal))) {
           intactFiles.add(sha256);

@@ -26,6 +26,6 @@ export class BatchSizer {
 
   finish(): void {
     const growth = Math.min(2, TURN_MS / (performance.now() - this.begunAt));
-    this.size = Math.min(512, Math.max(16, Math.round(this.size * growth)));
+    this.size = Math.min(256, Math.max(16, Math.round(this.size * growth)));
   }
 }

@@ -57,7 +57,7 @@ export function folderDevice(folder: string, keystore = new FakeKeystore()): Fol
     keystore,
     files: folderFiles(folder),
     sealing: fakeSealing(),
-    checking: opensslChecking(crypto),
+    checking: opensslChecking(crypto, Buffer),
     async openSql() {
       const database = new Database(join(folder, 'sealbook.db'));
       databases.push(database);

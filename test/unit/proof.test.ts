@@ -16,7 +16,7 @@ const { hashText, signerFor } = fakeSealing();
 const sealer = { hashText, signer: signerFor(TEST_SEED) };
 const { manifest, tables } = cases('exports/intact.json');
 const [{ records, schemas }] = tables;
-const checker = checkerFor(opensslChecking(crypto), manifest.publicKey);
+const checker = checkerFor(opensslChecking(crypto, Buffer), manifest.publicKey);
 const FINGERPRINT = 'D1CF 8911 B344 F62E 6826 EEF9 FC4D 19AB';
 
 function walk({ all = records, size = 3, claim, ...evidence } = {}, using = checker) {
@@ -123,9 +123,9 @@ test('a check that could not run is neither a pass nor a failure', async () => {
       throw new Error('No memory');
     },
   ]) {
-    await expect(walk({}, checkerFor(opensslChecking({ ...crypto, verify }), manifest.publicKey))).rejects.toThrow(
-      'No memory',
-    );
+    await expect(
+      walk({}, checkerFor(opensslChecking({ ...crypto, verify }, Buffer), manifest.publicKey)),
+    ).rejects.toThrow('No memory');
   }
 });
 

@@ -50,6 +50,7 @@ const ATTACKS = [
     set(1, `values_json = json_set(values_json, '$."$origin"', json('{"tag":{"via":"scan"}}'))`),
   ],
   ['values that are JSON but no object', 2, 'value', set(2, "values_json = 'null'")],
+  ['values that reach into the next key', 2, 'value', set(2, `values_json = values_json || ',"voids":null'`)],
   ['values that are bytes', 2, 'value', set(2, 'values_json = CAST(values_json AS BLOB)')],
   ['a void undone', 5, 'value', set(5, 'voids = NULL')],
   ['the first record removed', 1, 'link', 'DELETE FROM records WHERE seq = 1'],

@@ -14,7 +14,7 @@ export function check(content, request) {
   const bytes = new Uint8Array(Buffer.from(content));
   const source = { size: bytes.length, read: async (offset, length) => bytes.slice(offset, offset + length) };
   return checkExport(() => membersOf(source), {
-    checking: opensslChecking(crypto),
+    checking: opensslChecking(crypto, Buffer),
     keys: [KEY],
     receipts: [],
     ...request,
