@@ -49,6 +49,18 @@ const phone: RadioPhone = {
   isLocationOn: Location.hasServicesEnabledAsync,
 };
 
+const system = phoneSystem(
+  {
+    haptics: Haptics,
+    screen: KeepAwake,
+    sharing: Sharing,
+    appState: AppState,
+    backHandler: BackHandler,
+    version: nativeApplicationVersion,
+  },
+  phone,
+);
+
 const device: Device = {
   async openSql() {
     await storage.excludeFromBackups?.(['SQLite', MEDIA_ROOT, OUTBOX]);
@@ -58,25 +70,14 @@ const device: Device = {
   files: documentFiles(FileSystem, storage),
   sealing: expoSealing(Crypto),
   checking: opensslChecking(QuickCrypto, QuickBuffer),
-  system: phoneSystem(
-    {
-      haptics: Haptics,
-      sharing: Sharing,
-      appState: AppState,
-      backHandler: BackHandler,
-      version: nativeApplicationVersion,
-    },
-    phone,
-  ),
+  system,
   scanner: cameraScanner(Camera, phone),
   nfc: nfcReader(() => import('react-native-nfc-manager'), phone),
   locator: expoLocator(Location, phone),
   pickers: expoPickers(ImagePicker, DocumentPicker),
-  sound: expoSound(Audio, phone, { mime: 'audio/mp4', useKeepAwake: KeepAwake.useKeepAwake }),
+  sound: expoSound(Audio, phone, 'audio/mp4'),
   bluetooth: plxBluetooth(() => new BleManager({}), phone),
-  background: androidApi
-    ? foregroundService(BackgroundActions, PermissionsAndroid, androidApi)
-    : awakeScreen(KeepAwake),
+  background: androidApi ? foregroundService(BackgroundActions, PermissionsAndroid, androidApi) : awakeScreen(system),
 };
 
 function Sealbook(): ReactNode {

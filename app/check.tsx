@@ -17,7 +17,15 @@ export default function CheckExportScreen(): ReactNode {
   const { run, problem } = useAction();
   useEffect(() => () => void (file && files.discardPicked(file.uri)), [files, file]);
 
-  const pick = (): Promise<void> => run(async () => setFile((await pickers.pickFile('*/*')) ?? file));
+  function pick(): Promise<void> {
+    return run(async () => {
+      const picked = await pickers.pickFile('*/*');
+      if (!picked) return;
+      // Another export's key or receipt would fail an honest file.
+      setTrust(NO_TRUST);
+      setFile(picked);
+    });
+  }
 
   return (
     <Page

@@ -1,5 +1,4 @@
-import pLimit from 'p-limit';
-import { attachFile } from '@/capture/attachments';
+import { attachFile, isOnlyCopy } from '@/capture/attachments';
 import { resolveEntries } from '@/capture/entries';
 import type { DecimalMark } from '@/capture/numbers';
 import type { PickedFile } from '@/device/media';
@@ -32,11 +31,19 @@ export interface FormPlan {
   amends?: number;
 }
 
+/** A file that could not be stored. Its column can't be saved until the user tries again or lets it go. */
+export interface Unstored {
+  problem: string;
+  /** A photo or recording that exists nowhere else. */
+  kept?: { via: MediaOrigin['via']; picked: PickedFile };
+}
+
 export interface FormState {
   draft: Draft;
   errors: FieldErrors;
   /** The column whose file is being copied in. */
   attaching: string | null;
+  unstored: Record<string, Unstored | undefined>;
   /** Why the draft is not on the disk. It is still held in memory. */
   draftProblem: string | null;
   wasRestored: boolean;
@@ -44,9 +51,6 @@ export interface FormState {
 
 /** A record being filled in, by the form or by a workflow. Every change goes into its draft. */
 export class Form extends Observable<FormState> {
-  // Draft writes, file copies and the save take turns, so no record is sealed without a file that
-  // is on its way, and no late draft brings a saved record back.
-  private readonly queue = pLimit(1);
   private timer: ReturnType<typeof setTimeout> | undefined;
   private written: Draft | null;
   private isSaving = false;
@@ -58,15 +62,15 @@ export class Form extends Observable<FormState> {
     restored: Draft | null,
   ) {
     const draft = restored?.touched ? restored : startFrom(plan, restored?.entries);
-    super({ draft, errors: {}, attaching: null, draftProblem: null, wasRestored: draft.touched });
+    super({ draft, errors: {}, attaching: null, unstored: {}, draftProblem: null, wasRestored: draft.touched });
     // A restored draft may so far have been held in memory alone.
     this.written = draft.touched ? null : draft;
   }
 
   set(columnId: string, entry: Entry | undefined): void {
-    const { draft, errors } = this.state;
+    const { draft, errors, unstored } = this.state;
     const entries = { ...draft.entries, [columnId]: entry };
-    this.update({ errors: { ...errors, [columnId]: undefined } });
+    this.update({ errors: { ...errors, [columnId]: undefined }, unstored: { ...unstored, [columnId]: undefined } });
     this.hold({ ...draft, entries, touched: Object.values(entries).some(Boolean) });
     if (entry && 'value' in entry) void this.flush();
     else this.timer ??= setTimeout(() => void this.flush(), DRAFT_DELAY_MS);
@@ -80,8 +84,7 @@ export class Form extends Observable<FormState> {
       const picked = await pick();
       if (!picked) return false;
       this.update({ attaching: columnId });
-      await this.queue(async () => this.set(columnId, await attachFile(this.store, this.plan.table.id, picked, via)));
-      return true;
+      return await this.store.formQueue(() => this.keep(columnId, via, picked));
     } catch (error) {
       this.update({ errors: { ...this.state.errors, [columnId]: messageOf(error) } });
       return false;
@@ -96,7 +99,7 @@ export class Form extends Observable<FormState> {
   flush(): Promise<void> {
     clearTimeout(this.timer);
     this.timer = undefined;
-    return this.queue(async () => {
+    return this.store.formQueue(async () => {
       const { draft } = this.state;
       if (draft === this.written) return;
       try {
@@ -110,7 +113,7 @@ export class Form extends Observable<FormState> {
   }
 
   discard(): Promise<void> {
-    this.update({ errors: {}, wasRestored: false });
+    this.update({ errors: {}, unstored: {}, wasRestored: false });
     this.hold(startFrom(this.plan));
     return this.flush();
   }
@@ -118,6 +121,7 @@ export class Form extends Observable<FormState> {
   /** Shows the errors of these columns, and gives whether there are none. */
   validate(columns: Column[]): boolean {
     const { errors } = resolveEntries(columns, this.state.draft.entries, this.plan.mark);
+    for (const { id } of columns) errors[id] = this.state.unstored[id]?.problem ?? errors[id];
     this.update({ errors });
     return !hasErrors(errors);
   }
@@ -126,14 +130,26 @@ export class Form extends Observable<FormState> {
   async save(repeat: boolean): Promise<SealedRecord | null> {
     if (this.isSaving || (!this.state.draft.touched && performance.now() - this.savedAt < DOUBLE_TAP_MS)) return null;
     this.isSaving = true;
-    const { attaching, draft } = this.state;
     try {
-      return await this.queue(() => {
-        const lostFile = attaching !== null && this.state.draft.entries[attaching] === draft.entries[attaching];
-        return lostFile ? null : this.commit(repeat);
-      });
+      return await this.store.formQueue(() => this.commit(repeat));
     } finally {
       this.isSaving = false;
+    }
+  }
+
+  private async keep(columnId: string, via: MediaOrigin['via'], picked: PickedFile): Promise<boolean> {
+    try {
+      this.set(columnId, await attachFile(this.store, this.plan.table.id, picked, via));
+      return true;
+    } catch (error) {
+      const { errors, unstored } = this.state;
+      const problem = messageOf(error);
+      const kept = isOnlyCopy(via) ? { via, picked } : undefined;
+      this.update({
+        errors: { ...errors, [columnId]: problem },
+        unstored: { ...unstored, [columnId]: { problem, kept } },
+      });
+      return false;
     }
   }
 

@@ -10,7 +10,7 @@ import { readTable } from '@/store/table';
 import { Refusal } from '@/utils/errors';
 
 async function open(store: Store, plan: FormPlan): Promise<Form> {
-  return new Form(store, plan, await readDraft(store, plan.table.id, plan.slot));
+  return new Form(store, plan, await store.formQueue(() => readDraft(store, plan.table.id, plan.slot)));
 }
 
 export async function openNewRecord(store: Store, tableId: string, mark: DecimalMark): Promise<Form> {

@@ -15,8 +15,6 @@ export interface RunState {
   furthest: number;
   savedCount: number;
   lastSaved: SealedRecord | null;
-  /** The label read last, which may still be in front of the camera. */
-  lastLabel?: string;
 }
 
 /** A sensor's newest reading, for the step in front. */
@@ -25,12 +23,18 @@ export interface Offer {
   isFresh: boolean;
 }
 
-const DOUBLE_TAP_MS = 250;
+const DOUBLE_TAP_MS = 300;
+
+function thingRead({ value, origin }: Cell): unknown {
+  return origin?.via === 'nfc' ? origin.uid : value;
+}
 
 /** A walk through a workflow's steps, on top of the form that holds their values. */
 export class Run extends Observable<RunState> {
   private readOffer: (() => Offer) | undefined;
   private arrival = { tick: -Infinity, entries: {} };
+  /** The labels and tags of this record and of the one before. */
+  private reads: [Set<unknown>, Set<unknown>] = [new Set(), new Set()];
 
   constructor(
     readonly form: Form,
@@ -63,9 +67,12 @@ export class Run extends Observable<RunState> {
     };
   }
 
-  noteCapture(cell: Cell | undefined): void {
-    if (cell?.origin?.via === 'scan') this.update({ lastLabel: cell.value as string });
+  noteCapture(cell: Cell): void {
+    this.reads[0].add(thingRead(cell));
   }
+
+  /** Whether this label or tag was just read, and so may only be lying in front of the phone still. */
+  readonly isRepeat = (cell: Cell): boolean => this.reads.some((reads) => reads.has(thingRead(cell)));
 
   back(): void {
     this.update({ index: Math.max(0, this.state.index - 1) });
@@ -76,16 +83,16 @@ export class Run extends Observable<RunState> {
     const { steps, index, furthest } = this.state;
     const { entries } = this.form.state.draft;
     const isLast = index === steps.length - 1;
-    // The second half of a double tap on Next would seal a record whose last step nobody has seen.
-    if (isLast && entries === this.arrival.entries && performance.now() - this.arrival.tick < DOUBLE_TAP_MS)
-      return null;
+    // The second half of a double tap must not seal a record, or begin the next one, unseen.
+    const isSecondTap = entries === this.arrival.entries && performance.now() - this.arrival.tick < DOUBLE_TAP_MS;
+    if (isSecondTap && (isLast || furthest === 0)) return null;
     const offer = entries[this.step.columnId] ? undefined : this.readOffer?.();
     if (offer?.cell && offer.isFresh) this.form.set(this.step.columnId, offer.cell);
     if (!this.form.validate([this.step.column])) return null;
     this.update({ index: Math.min(index + 1, steps.length - 1), furthest: Math.max(furthest, index + 1) });
-    if (isLast) return this.save();
-    this.arrival = { tick: performance.now(), entries: this.form.state.draft.entries };
-    return null;
+    const record = isLast ? await this.save() : null;
+    if (record || !isLast) this.arrival = { tick: performance.now(), entries: this.form.state.draft.entries };
+    return record;
   }
 
   private async save(): Promise<SealedRecord | null> {
@@ -93,6 +100,7 @@ export class Run extends Observable<RunState> {
     const record = await this.form.save(this.workflow.repeat);
     const atFault = this.allSteps.findIndex(({ columnId }) => this.form.state.errors[columnId]);
     if (record) {
+      this.reads = [new Set(), this.reads[0]];
       const kept = keptSteps(this.allSteps, this.form.state.draft.entries);
       this.update({
         savedCount: savedCount + 1,

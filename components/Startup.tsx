@@ -8,7 +8,7 @@ import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { Trouble } from '@/components/Trouble';
 import { useDevice } from '@/contexts/device';
 import { PaletteContext } from '@/contexts/palette';
-import { ServicesContext, servicesOf, useServices } from '@/contexts/services';
+import { ServicesContext, resumeServices, useServices } from '@/contexts/services';
 import { refreshOnChange, STORED } from '@/hooks/useStored';
 import { readFlag } from '@/store/flags';
 import { DARK, FONT, LIGHT } from '@/utils/theme';
@@ -17,7 +17,7 @@ import { DARK, FONT, LIGHT } from '@/utils/theme';
 export function Startup({ children }: PropsWithChildren): ReactNode {
   const device = useDevice();
   const [hasFont, fontError] = useFonts({ [FONT]: PublicSans_400Regular });
-  const services = useQuery({ queryKey: ['services'], queryFn: () => servicesOf(device), staleTime: Infinity });
+  const services = useQuery({ queryKey: ['services'], queryFn: () => resumeServices(device), staleTime: Infinity });
   const isSettled = (hasFont || fontError !== null) && !services.isPending;
   useEffect(() => {
     if (isSettled) hideSplash();

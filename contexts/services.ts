@@ -28,10 +28,17 @@ export function servicesOf(device: Device): Promise<Services> {
   return services;
 }
 
+/** For each time that the screens are mounted. */
+export async function resumeServices(device: Device): Promise<Services> {
+  const services = await servicesOf(device);
+  await Promise.allSettled([recoverPhoto(services.store, device.pickers)]);
+  return services;
+}
+
 async function start(device: Device): Promise<Services> {
   const store = await openStore(device);
   // None of this may keep the user from the records. What fails is tried again at the next launch.
-  await Promise.allSettled([clearOutbox(store), recoverPhoto(store, device.pickers)]);
+  await Promise.allSettled([clearOutbox(store)]);
   void Promise.allSettled([clearLeftovers(store)]);
   return { store, ingestion: await Ingestion.open(store, device) };
 }

@@ -42,7 +42,7 @@ export const device: Device = {
   nfc: { ...nfcReader(async () => nfc, phone), access: access.nfc },
   locator: { ...expoLocator(gps, phone), access: access.location },
   sound: {
-    ...expoSound(Audio, phone, { mime: 'audio/webm', useKeepAwake: () => undefined }),
+    ...expoSound(Audio, phone, 'audio/webm'),
     access: access.microphone,
   },
   bluetooth: { ...plxBluetooth(() => radio, phone), access: access.bluetooth },

@@ -28,6 +28,8 @@ export interface CheckRequest extends Work, Trust {
   checking: Checking;
   /** The fingerprint of the phone that is checking. It is known, but makes no other key a failure. */
   ownKey?: string;
+  /** That phone's lost keys. They are no strangers, but it can't vouch for them. */
+  earlierKeys?: string[];
 }
 
 export async function checkExport(open: () => Promise<Member[]>, request: CheckRequest): Promise<Report> {
@@ -57,7 +59,7 @@ async function examine(archive: Archive, request: CheckRequest): Promise<Report>
   const isKnown = (key: string): boolean => key === ownKey || keys.includes(key);
   const stranger = [manifest, ...manifest.tables]
     .map(({ publicKey }) => fingerprintOf(publicKey))
-    .find((key) => !isKnown(key));
+    .find((key) => !isKnown(key) && !request.earlierKeys?.includes(key));
   if (keys.length > 0 && stranger)
     return fail('key', `It is signed by the key ${stranger}, which is not one that you gave.`);
 

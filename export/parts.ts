@@ -3,7 +3,9 @@
 import { csvChunks } from '@/export/csv';
 import type { ManifestTable, Separator } from '@/export/format';
 import type { Part } from '@/export/member';
+import { Page } from '@/export/page';
 import type { TablePlan } from '@/export/plan';
+import { linkOrValueFault, type Place } from '@/proof/record';
 import { mediaPaths } from '@/store/media';
 import { drawable } from '@/store/records';
 import { recordBatches } from '@/store/rows';
@@ -12,38 +14,12 @@ import { isMediaType } from '@/types/column';
 import { MIB } from '@/types/limits';
 import type { SealedRecord } from '@/types/record';
 import { chunksOf } from '@/utils/bytes';
+import { Refusal } from '@/utils/errors';
 import { isObject } from '@/utils/json';
 import { encodeUtf8 } from '@/utils/text';
 
+const CHANGED = 'The stored records changed during the export. Run Verify All on the table.';
 const PAGE_BYTES = 16 * MIB;
-const CHUNK_CHARACTERS = 200_000;
-
-/** A JSON list, held as bytes. */
-class Page {
-  size = 0;
-  isEmpty = true;
-  private readonly chunks: Uint8Array[] = [];
-  private text = '[';
-
-  add(item: unknown): void {
-    this.text += (this.isEmpty ? '' : ',') + JSON.stringify(item);
-    this.isEmpty = false;
-    if (this.text.length > CHUNK_CHARACTERS) this.encode();
-  }
-
-  close(): Uint8Array[] {
-    this.text += ']';
-    this.encode();
-    return this.chunks;
-  }
-
-  private encode(): void {
-    const chunk = encodeUtf8(this.text);
-    this.chunks.push(chunk);
-    this.size += chunk.length;
-    this.text = '';
-  }
-}
 
 /** What the tables of one export share while it is written. */
 export interface Packing {
@@ -70,6 +46,9 @@ export async function* recordParts(packing: Packing, plan: TablePlan, stem: stri
   const pages: string[] = [];
   const inline = new Page();
   let page = inline;
+  // `later` is signed and goes by these rows' ids, so they must still be the rows that were verified.
+  const hasLater = claim.lastSeq > 0 && claim.lastSeq < claim.headSeq;
+  const next: Place = { tableId: table.id, seq: claim.firstSeq, prevHash: null };
 
   function* turnPage(): Generator<Part> {
     const full = page;
@@ -84,6 +63,10 @@ export async function* recordParts(packing: Packing, plan: TablePlan, stem: stri
     for (const row of rows) {
       if (page.size + (page === inline ? packing.inlineBytes : 0) >= PAGE_BYTES) yield* turnPage();
       page.add(row);
+      if (hasLater) {
+        if (linkOrValueFault(row, next, table.checker)) throw new Refusal(CHANGED);
+        Object.assign(next, { seq: next.seq + 1, prevHash: row.hash });
+      }
       const correction = corrections.get(row.id as string);
       if (correction && correction.seq > claim.lastSeq) later.push(correction);
       for (const { id } of mediaColumns) {
@@ -95,6 +78,7 @@ export async function* recordParts(packing: Packing, plan: TablePlan, stem: stri
     }
     packing.onWritten(rows.length);
   }
+  if (hasLater && next.prevHash !== claim.lastHash) throw new Refusal(CHANGED);
   yield* turnPage();
 
   const opening = `{"id":${JSON.stringify(table.id)},"schemas":${JSON.stringify(table.storedSchemas)},"records":`;

@@ -50,10 +50,13 @@ export async function writeExport(store: Store, request: ExportRequest, work: Wo
   await store.anchors.flush();
 
   const onWritten = (count: number): void => work.onProgress?.((done += count), total);
-  const parts = allParts({ store, signal, inlineBytes: 0, media: new Map(), onWritten }, database, plans, request);
+  const packing: Packing = { store, signal, inlineBytes: 0, media: new Map(), onWritten };
+  const parts = allParts(packing, database, plans, request);
   const subject = request.tableId === null ? database : (tables[0] ?? database);
   const file = await writeParts(store, `${safeStem(subject.name)} ${fileTime()}`, parts, signal);
-  for (const { claim } of plans) await noteExported(store, claim.id, claim.firstSeq, claim.lastSeq);
+  // Records whose files were left out still have their only whole copy here.
+  const whole = request.media || packing.media.size === 0 ? plans : [];
+  for (const { claim } of whole) await noteExported(store, claim.id, claim.firstSeq, claim.lastSeq);
   return {
     file,
     recordCount: plans.reduce((sum, { claim }) => sum + claim.lastSeq - claim.firstSeq + 1, 0),

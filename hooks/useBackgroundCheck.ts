@@ -5,6 +5,7 @@ import { useServices } from '@/contexts/services';
 import { Progress } from '@/hooks/useWork';
 import { verifyAgain, verifyUnchecked } from '@/store/verify';
 import { messageOf } from '@/utils/errors';
+import { sleep } from '@/utils/pace';
 
 const REST_MS = 1000;
 
@@ -22,8 +23,7 @@ export function useBackgroundCheck(tableId: string, mayStart: boolean): { progre
     const leaving = new AbortController();
     let rest: ReturnType<typeof setTimeout>;
     async function giveWay(): Promise<void> {
-      for (let waits = 0; waits < 20 && client.isFetching() > 0; waits += 1)
-        await new Promise((resolve) => setTimeout(resolve, 100));
+      for (let waits = 0; waits < 20 && client.isFetching() > 0; waits += 1) await sleep(100);
     }
     async function catchUp(): Promise<void> {
       const work = { signal: leaving.signal, onProgress: progress.report, giveWay };

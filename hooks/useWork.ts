@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useId, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
+import { useDevice } from '@/contexts/device';
 import type { Work } from '@/types/work';
 import { Observable } from '@/utils/observable';
 
@@ -18,11 +19,14 @@ export interface RunningWork<Result> {
 
 /** Long work that starts when the component appears or its key changes, and is cancelled when it goes. */
 export function useWork<Result>(key: unknown[], task: (work: Work) => Promise<Result>): RunningWork<Result> {
+  const { system } = useDevice();
   const [progress] = useState(() => new Progress({ percent: 0 }));
   const query = useQuery({
     queryKey: [useId(), ...key],
     queryFn: ({ signal }) => task({ signal, onProgress: progress.report }),
     staleTime: Infinity,
   });
+  // A phone that locks stops the work until it is unlocked.
+  useEffect(() => (query.isFetching ? system.keepAwake() : undefined), [system, query.isFetching]);
   return { query, progress };
 }

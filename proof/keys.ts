@@ -1,6 +1,7 @@
 // A public key is its 32 raw Ed25519 bytes in base64. Its fingerprint is the first 16 bytes of
 // their SHA-256, shown as eight groups of four upper-case hex digits.
 
+import { Point } from '@noble/ed25519';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
@@ -24,6 +25,15 @@ const SPKI_PREFIX = 'MCowBQYDK2VwAyEA';
 
 export function isPublicKey(value: unknown): value is string {
   return typeof value === 'string' && /^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/.test(value);
+}
+
+/** Anyone can sign for a key of small order, and OpenSSL would accept it. */
+export function isUsableKey(publicKey: string): boolean {
+  try {
+    return !Point.fromBytes(base64.decode(publicKey)).isSmallOrder();
+  } catch {
+    return false;
+  }
 }
 
 export function fingerprintOf(publicKey: string): string {

@@ -65,4 +65,6 @@ async function main(): Promise<void> {
   process.exitCode = EXIT_CODES[report.verdict];
 }
 
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', () => undefined);
 void main();

@@ -8,6 +8,7 @@ import { requireCurrent } from '@/store/records';
 import { searchTextOf } from '@/store/search';
 import type { Store } from '@/store/store';
 import { reasonValues, recordValues } from '@/store/values';
+import { verifyUnchecked } from '@/store/verify';
 import type { Column } from '@/types/column';
 import type { SealedRecord, Source } from '@/types/record';
 import type { Cells } from '@/types/value';
@@ -29,6 +30,7 @@ export async function appendRecords(store: Store, addition: Addition): Promise<S
   for (const cell of rows.flatMap((cells) => Object.values(cells))) {
     if (cell?.file) await assertInPlace(store, tableId, cell.file);
   }
+  if (correction) await verifyUnchecked(store, tableId);
   const reason = reasonValues(correction?.reason);
   const records: SealedRecord[] = [];
   await extendTable(store, tableId, async (table, sql, sealer) => {

@@ -51,12 +51,13 @@ export async function readRecord(store: Store, tableId: string, seq: number): Pr
   return { ...shown, table: { ...table, failure }, corrects };
 }
 
-// Only corrected records are ever looked up by id, so they alone pay for an index.
+// Only corrected records are ever looked up by id, so they alone pay for an index. The scan behind it runs only if that was tampered with.
 async function seqOf(store: Store, tableId: string, id: string | null): Promise<number | null> {
   if (id === null) return null;
   const [row] = await store.db.all<{ seq: number }>(
-    'SELECT seq FROM corrected_records JOIN records USING (table_id, seq, id) WHERE id = ? AND table_id = ?',
-    [id, tableId],
+    `SELECT seq FROM corrected_records JOIN records USING (table_id, seq, id) WHERE id = ? AND table_id = ?
+    UNION ALL SELECT seq FROM records WHERE id = ? AND table_id = ? LIMIT 1`,
+    [id, tableId, id, tableId],
   );
   return row?.seq ?? null;
 }

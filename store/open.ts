@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { StorageDevice } from '@/device/device';
 import { Anchors } from '@/store/anchors';
 import { Connection } from '@/store/connection';
@@ -29,6 +30,7 @@ export async function openStore(device: StorageDevice): Promise<Store> {
     passes: new Map(),
     failures: new Map(),
     drafts: new Map(),
+    formQueue: pLimit(1),
     freshFiles: new Set(),
   };
   await loadKeys(store);

@@ -2,7 +2,9 @@
 
 import type { ByteSink } from '@/device/files';
 import type { Store } from '@/store/store';
-import { closing } from '@/utils/bytes';
+import { chunksOf, closing } from '@/utils/bytes';
+import { Refusal } from '@/utils/errors';
+import { safeStem } from '@/utils/fileNames';
 import { encodeUtf8 } from '@/utils/text';
 
 export const OUTBOX = 'outbox';
@@ -36,4 +38,16 @@ export async function writeOutgoing(
 
 export function writeOutgoingText(store: Store, name: string, mime: string, text: string): Promise<OutgoingFile> {
   return writeOutgoing(store, { name, mime }, (sink) => sink.write(encodeUtf8(text)));
+}
+
+/** A stored file under a name that means something to whoever gets it. */
+export async function copyOutgoing(store: Store, path: string, title: string, mime: string): Promise<OutgoingFile> {
+  const source = await store.device.files.open(path);
+  if (!source) throw new Refusal('The file is missing.');
+  const name = safeStem(title.replace(/\.\w{1,8}$/, '')) + path.slice(path.lastIndexOf('.'));
+  return closing(source, () =>
+    writeOutgoing(store, { name, mime }, async (sink) => {
+      for await (const chunk of chunksOf(source)) await sink.write(chunk);
+    }),
+  );
 }

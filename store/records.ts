@@ -39,7 +39,7 @@ export async function checkRecords(
       const correction = verified?.get(record.id) ?? stored.get(record.id);
       return {
         record,
-        failure: table.standing === 'unavailable' ? null : await failureAt(table, rows[index], record, links),
+        failure: table.standing === 'unavailable' ? null : await failureAt(reader, table, rows[index], record, links),
         status: statusOf(record, correction),
         correctedBy: correction?.seq ?? null,
       };
@@ -56,19 +56,32 @@ export async function checkRecordAt(store: Store, reader: Reader, table: Table, 
 
 /** The record that an amendment or a void may build on. */
 export async function requireCurrent(store: Store, reader: Reader, table: Table, seq: number): Promise<SealedRecord> {
-  const { record, failure, status } = await checkRecordAt(store, reader, table, seq);
+  const { record, status, failure: own } = await checkRecordAt(store, reader, table, seq);
+  // A broken record elsewhere may be the very one that voided this.
+  const failure = own ?? (table.failure?.reason === 'media' ? null : table.failure);
   if (failure) throw new Refusal(`${explainFailure(failure)} Record ${seq} can’t be amended or voided.`);
   if (status !== 'current') throw new Refusal(`Record ${seq} is not current, so it can’t be amended or voided.`);
   return record;
 }
 
-async function failureAt(table: Table, row: unknown, record: SealedRecord, links: Links): Promise<Failure | null> {
+async function failureAt(
+  reader: Reader,
+  table: Table,
+  row: unknown,
+  record: SealedRecord,
+  links: Links,
+): Promise<Failure | null> {
   const { seq } = record;
   const { head } = table;
   const reason = await recordFault(row, { tableId: table.id, seq, prevHash: null }, table.checker);
   const isLinked = record.prevHash === (seq === 1 ? ZEROS : links.get(seq - 1)?.hash);
   if (reason) return { seq, reason: isLinked ? reason : 'link' };
-  if (!isLinked) return { seq: seq === 1 || links.has(seq - 1) ? seq : seq - 1, reason: 'link' };
+  if (!isLinked) {
+    const before = { tableId: table.id, seq: seq - 1, prevHash: null };
+    const itsFault =
+      seq > 1 && (await recordFault(await recordAt(reader, table.id, before.seq), before, table.checker));
+    return itsFault ? { seq: before.seq, reason: itsFault } : { seq, reason: 'link' };
+  }
   if (!head) return null;
   if (seq >= head.seq) return record.hash === head.hash ? null : { seq, reason: 'link' };
   return links.get(seq + 1)?.prevHash === record.hash ? null : { seq: seq + 1, reason: 'link' };

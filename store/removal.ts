@@ -3,7 +3,6 @@
 
 import { inTransaction } from '@/store/connection';
 import { mediaFolder } from '@/store/media';
-import { clearOutbox } from '@/store/outbox';
 import type { Store } from '@/store/store';
 import { isId } from '@/utils/ids';
 
@@ -35,7 +34,6 @@ export async function finishRemovals(store: Store, tables: { id: string }[]): Pr
     for (const memory of [store.heads, store.schemas, store.passes, store.failures, store.drafts]) memory.delete(id);
     try {
       await store.device.files.remove(mediaFolder(id));
-      await clearOutbox(store);
       await store.anchors.remove(id);
       await store.db.run('DELETE FROM removals WHERE table_id = ?', [id]);
     } catch {

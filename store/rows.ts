@@ -10,10 +10,23 @@ import { BatchSizer, pacer } from '@/utils/pace';
 export type StoredRecord = Record<keyof SealedRecord, unknown>;
 export type Reader = Pick<Sql, 'all'>;
 
+const DEEPEST = 16;
+
 const SELECT_RECORDS = `
   SELECT id, table_id AS tableId, seq, created_at AS createdAt, values_json AS "values", source,
     supersedes, voids, prev_hash AS prevHash, hash, signature
   FROM records WHERE table_id = ?`;
+
+/** Text that is not JSON, or is nested deeper than anything Sealbook stores, stays text. */
+export function parseStored(text: string): unknown {
+  const value = parseJson(text) ?? text;
+  return isDeeperThan(DEEPEST, value) ? text : value;
+}
+
+function isDeeperThan(levels: number, value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return levels === 0 || Object.values(value).some((inner) => isDeeperThan(levels - 1, inner));
+}
 
 /** How `values` is given: parsed, or as text for a check that needn't look inside. */
 type ValuesForm = 'parsed' | 'text';
@@ -29,7 +42,7 @@ export async function selectRecords(
   const rows = await reader.all<StoredRecord>(`${SELECT_RECORDS} ${clauses}`, [tableId, ...parameters]);
   for (const row of rows) {
     if (typeof row.values !== 'string') row.values = String(row.values);
-    else row.values = form === 'text' ? new ValuesText(row.values) : (parseJson(row.values) ?? row.values);
+    else row.values = form === 'text' ? new ValuesText(row.values) : parseStored(row.values);
   }
   return rows;
 }
@@ -58,19 +71,19 @@ export async function* recordBatches(
 ): AsyncGenerator<StoredRecord[]> {
   const pace = pacer(signal);
   const [upTo, end] = Number.isFinite(to) ? ['AND seq <= ?', [to]] : ['', []];
-  let start = Math.max(from, -Number.MAX_SAFE_INTEGER) as SqlValue;
+  let start = Number.isFinite(from) ? [from] : [];
   // A batch starts at the seq where the last one ended, less the rows seen there, so no repeated seq is missed.
   let seen = 0;
   for (const sizer = new BatchSizer(); ; sizer.finish()) {
     await giveWay?.();
     await pace();
     const limit = sizer.begin();
-    const clauses = `AND seq >= ? ${upTo} ORDER BY seq LIMIT ? OFFSET ?`;
-    const rows = await selectRecords(reader, tableId, clauses, [start, ...end, limit, seen], form);
-    const last = rows.at(-1)?.seq as SqlValue | undefined;
+    const clauses = `${start.length > 0 ? 'AND seq >= ?' : ''} ${upTo} ORDER BY seq LIMIT ? OFFSET ?`;
+    const rows = await selectRecords(reader, tableId, clauses, [...start, ...end, limit, seen], form);
+    const last = rows.at(-1)?.seq as number | undefined;
     if (last === undefined) return;
-    seen = (last === start ? seen : 0) + rows.length - rows.findIndex((row) => row.seq === last);
-    start = last;
+    seen = (last === start[0] ? seen : 0) + rows.length - rows.findIndex((row) => row.seq === last);
+    start = [last];
     yield rows;
     if (rows.length < limit || !Number.isSafeInteger(last)) return;
   }

@@ -1,3 +1,4 @@
+import type { LimitFunction } from 'p-limit';
 import type { StorageDevice } from '@/device/device';
 import type { Failure } from '@/proof/failure';
 import type { SchemaVersion } from '@/proof/schema';
@@ -11,7 +12,7 @@ import type { Emitter } from '@/utils/emitter';
 export interface Keys {
   publicKey: string;
   sealer: Sealer;
-  /** One for the current key and for each earlier key, by public key. */
+  /** One for the current key, then one for each earlier key, by public key. */
   checkers: Map<string, Checker>;
 }
 
@@ -41,6 +42,11 @@ export interface Store {
   failures: Map<string, Failure>;
   /** Drafts by slot, which outlive their form even when the disk is too full to take them. */
   drafts: Map<string, Map<string, Draft | null>>;
+  /**
+   * Forms open, write drafts, copy files and save in turn. So no record is sealed without a file that is on its
+   * way, and no late draft brings a saved record back.
+   */
+  formQueue: LimitFunction;
   /** The media files that were written or hashed since the app started. */
   freshFiles: Set<string>;
 }

@@ -9,7 +9,7 @@ import type { Checker } from '@/proof/statement';
 import type { Anchor } from '@/store/anchors';
 import { catchUpHead } from '@/store/head';
 import { KEYSTORE_SILENT, loadKeys } from '@/store/keys';
-import { newestRecord, type StoredRecord, storedSchemas } from '@/store/rows';
+import { newestRecord, parseStored, type StoredRecord, storedSchemas } from '@/store/rows';
 import type { Keys, Store } from '@/store/store';
 import type { Column } from '@/types/column';
 import { Refusal } from '@/utils/errors';
@@ -147,7 +147,7 @@ async function readSchemas(
   const source = [publicKey, texts.length, ...texts].join('\0');
   const cached = store.schemas.get(tableId);
   if (cached?.source === source) return cached;
-  const stored = texts.map((text) => parseJson(text) ?? text);
+  const stored = texts.map(parseStored);
   const schemas = { source, stored, sound: await soundSchemas(stored, tableId, checker) };
   store.schemas.set(tableId, schemas);
   return schemas;

@@ -28,7 +28,7 @@ export interface CaptureProps {
   label?: string;
   instead?: string;
   /** In a workflow the capture takes the input's place on the step's page, and may start by itself. */
-  step?: { startsItself: boolean; lastLabel?: string };
+  step?: { startsItself: boolean; isRepeat?(cell: Cell): boolean };
   /** The input for typing the value by hand. */
   children?: ReactNode;
 }
@@ -58,7 +58,7 @@ export function Capture({
     onCaptured(cell);
   }
 
-  const panel = isOpen && isFocused && <Panel onCaptured={finish} onCancel={close} lastLabel={step?.lastLabel} />;
+  const panel = isOpen && isFocused && <Panel onCaptured={finish} onCancel={close} isRepeat={step?.isRepeat} />;
   if (panel && step) return panel;
   return (
     <Group>

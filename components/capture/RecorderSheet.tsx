@@ -15,7 +15,7 @@ interface RecorderSheetProps {
 
 /** Records from the moment it appears. Going back keeps the recording, as Stop does. */
 export function RecorderSheet({ onRecorded, onClose }: RecorderSheetProps): ReactNode {
-  const { sound, files } = useDevice();
+  const { sound, files, system } = useDevice();
   const recorder = sound.useRecorder();
   const { run, problem } = useAction();
   const isRecording = useRef(false);
@@ -28,6 +28,8 @@ export function RecorderSheet({ onRecorded, onClose }: RecorderSheetProps): Reac
     }),
   );
   useEffect(() => void onAppear(), []);
+  // A recording stops when the screen locks.
+  useEffect(() => system.keepAwake(), [system]);
 
   function end(deliver: (file: PickedFile) => unknown): Promise<void> {
     return run(async () => {

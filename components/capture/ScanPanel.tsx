@@ -4,13 +4,14 @@ import { scannedCell } from '@/capture/barcode';
 import type { PanelProps } from '@/components/capture/panel';
 import { Button } from '@/components/kit/Buttons';
 import { Empty } from '@/components/kit/Empty';
+import { Hint } from '@/components/kit/Labelled';
 import { Notice } from '@/components/kit/Notice';
 import { useDevice } from '@/contexts/device';
 import type { ScanEvent } from '@/device/scanner';
 import type { Cell } from '@/types/value';
 import { DARK, SPACE } from '@/utils/theme';
 
-export function ScanPanel({ onCaptured, onCancel, lastLabel }: PanelProps): ReactNode {
+export function ScanPanel({ onCaptured, onCancel, isRepeat }: PanelProps): ReactNode {
   const { Viewfinder } = useDevice().scanner;
   const [torch, setTorch] = useState(false);
   const [problem, setProblem] = useState<string>();
@@ -25,7 +26,7 @@ export function ScanPanel({ onCaptured, onCancel, lastLabel }: PanelProps): Reac
 
   function onScan(event: ScanEvent): void {
     const cell = scannedCell(event);
-    if (cell.value === lastLabel) setRepeated(cell);
+    if (isRepeat?.(cell)) setRepeated(cell);
     else if (cell.value !== '') accept(cell);
   }
 
@@ -41,8 +42,8 @@ export function ScanPanel({ onCaptured, onCancel, lastLabel }: PanelProps): Reac
     <View style={styles.panel}>
       <View style={styles.camera}>
         <Viewfinder torch={torch} onScan={onScan} onError={(message) => setProblem(message ?? '')} />
-        <View style={styles.sight} />
       </View>
+      {!repeated && <Hint>The first code anywhere in the picture is read.</Hint>}
       {repeated && (
         <Notice text="This is the label that you just scanned. Point at the next one.">
           <Button icon="repeat" label="Use it again" onPress={() => accept(repeated)} />
@@ -63,6 +64,5 @@ export function ScanPanel({ onCaptured, onCancel, lastLabel }: PanelProps): Reac
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, gap: SPACE.small },
   camera: { flexGrow: 1, minHeight: 200, marginHorizontal: -SPACE.margin, backgroundColor: DARK.ground },
-  sight: { position: 'absolute', inset: '20%', borderWidth: 1, borderColor: DARK.ink, pointerEvents: 'none' },
   controls: { flexDirection: 'row', justifyContent: 'space-between' },
 });

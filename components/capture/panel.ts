@@ -4,6 +4,6 @@ import type { Cell } from '@/types/value';
 export interface PanelProps {
   onCaptured(cell: Cell): void;
   onCancel(): void;
-  /** A label that was just read. The scanner takes it again only when asked to. */
-  lastLabel?: string;
+  /** A label or tag that was just read is taken again only when the user says so. */
+  isRepeat?(cell: Cell): boolean;
 }

@@ -35,8 +35,8 @@ export function CheckResult({ uri, trust, onCancel, children }: CheckResultProps
   const { store } = useServices();
   const { files, checking } = useDevice();
   const { query, progress } = useWork([uri, trust], async (work) => {
-    const own = await loadKeys(store);
-    const request = { ...work, ...trust, checking, ownKey: own ? fingerprintOf(own.publicKey) : undefined };
+    const [ownKey, ...earlierKeys] = [...((await loadKeys(store))?.checkers.keys() ?? [])].map(fingerprintOf);
+    const request = { ...work, ...trust, checking, ownKey, earlierKeys };
     return closing(await files.openPicked(uri), (source) => checkExport(() => membersOf(source), request));
   });
 

@@ -18,7 +18,7 @@ const HARDWARE: Partial<Record<ColumnType | Method, Hardware>> = {
 export interface StepManner {
   method: Method;
   startsItself: boolean;
-  lastLabel?: string;
+  isRepeat?(cell: Cell): boolean;
   onCaptured(cell?: Cell): void;
   onSubmit(): void;
 }
@@ -34,15 +34,12 @@ export const Field = memo(function Field({ form, column, step }: FieldProps): Re
   const { id, type } = column;
   const entry = useSyncExternalStore(form.subscribe, () => form.state.draft.entries[id]);
   const error = useSyncExternalStore(form.subscribe, () => form.state.errors[id]);
-  const isAttaching = useSyncExternalStore(form.subscribe, () => form.state.attaching === id);
   const label = column.required ? `${column.name} (required)` : column.name;
 
   if (isMediaType(type)) {
     // Text left in a draft from before the column's type changed must be removable too.
     const cell = entry && 'typed' in entry ? { value: entry.typed } : entry;
-    return (
-      <MediaInput {...{ form, type, label, cell, error, isAttaching }} columnId={id} onCaptured={step?.onCaptured} />
-    );
+    return <MediaInput {...{ form, type, label, cell, error }} columnId={id} onCaptured={step?.onCaptured} />;
   }
 
   const input = (
@@ -59,7 +56,7 @@ export const Field = memo(function Field({ form, column, step }: FieldProps): Re
   return (
     <Capture
       hardware={hardware}
-      step={step && { startsItself: step.startsItself && asked !== undefined, lastLabel: step.lastLabel }}
+      step={step && { startsItself: step.startsItself && asked !== undefined, isRepeat: step.isRepeat }}
       onCaptured={(cell) => {
         form.set(id, cell);
         step?.onCaptured(cell);

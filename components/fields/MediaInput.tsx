@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useState, useSyncExternalStore } from 'react';
 import type { Form } from '@/capture/form';
 import { describeValue } from '@/capture/origins';
 import { AccessNotice } from '@/components/capture/AccessNotice';
@@ -22,24 +22,17 @@ interface MediaInputProps {
   label: string;
   cell: Cell | undefined;
   error?: string;
-  isAttaching: boolean;
   onCaptured?(): void;
 }
 
-export function MediaInput({
-  form,
-  columnId,
-  type,
-  label,
-  cell,
-  error,
-  isAttaching,
-  onCaptured,
-}: MediaInputProps): ReactNode {
+export function MediaInput({ form, columnId, type, label, cell, error, onCaptured }: MediaInputProps): ReactNode {
   const { pickers, scanner, sound } = useDevice();
   const access = useAccess(type === 'audio' ? sound.access : scanner.access);
   const [isRecording, setRecording] = useState(false);
   const { run } = useAction();
+  const isAttaching = useSyncExternalStore(form.subscribe, () => form.state.attaching === columnId);
+  const unstored = useSyncExternalStore(form.subscribe, () => form.state.unstored[columnId]);
+  const kept = unstored?.kept;
   const hasHardware = access.state !== 'noHardware';
   const isBlocked = access.obstacle !== null;
 
@@ -74,7 +67,9 @@ export function MediaInput({
             onPress={() => attach('file', () => pickers.pickFile(type === 'audio' ? 'audio/*' : '*/*'))}
           />
         )}
-        {cell && <Button icon="close" label="Remove" onPress={() => form.set(columnId, undefined)} />}
+        {kept && <Button icon="refresh" label="Try again" onPress={() => attach(kept.via, async () => kept.picked)} />}
+        {unstored && <Button icon="close" label="Do without it" onPress={() => form.set(columnId, cell)} />}
+        {cell && !unstored && <Button icon="close" label="Remove" onPress={() => form.set(columnId, undefined)} />}
       </ButtonRow>
       {type !== 'file' && (
         <AccessNotice

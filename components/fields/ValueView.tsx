@@ -3,10 +3,12 @@ import { MediaPreview } from '@/components/fields/MediaPreview';
 import { Button } from '@/components/kit/Buttons';
 import { Notice } from '@/components/kit/Notice';
 import { Words } from '@/components/kit/Words';
+import { useServices } from '@/contexts/services';
 import { useAction } from '@/hooks/useAction';
 import { useShare } from '@/hooks/useShare';
 import { useSnapshot } from '@/hooks/useStored';
 import { mediaPaths } from '@/store/media';
+import { copyOutgoing } from '@/store/outbox';
 import { type Column, isMediaType, type MediaType } from '@/types/column';
 import type { SealedRecord } from '@/types/record';
 import { fileNameOf, mimeOf, originOf, valueText } from '@/utils/values';
@@ -33,18 +35,20 @@ function StoredMedia({
   type,
   sha256,
 }: ValueViewProps & { type: MediaType; sha256: string }): ReactNode {
-  const { data: paths, isPending } = useSnapshot([sha256], (store) => mediaPaths(store, record.tableId, sha256));
+  const { store } = useServices();
+  const { data: paths, isPending } = useSnapshot([sha256], () => mediaPaths(store, record.tableId, sha256));
   const share = useShare();
   const { run, problem } = useAction();
   const path = paths?.[0];
   if (!path) return isPending ? null : <Notice isProblem text="The file is missing." />;
   const origin = originOf(record.values, column.id);
   const fileName = fileNameOf(origin);
-  const file = { path, name: fileName ?? path.slice(path.lastIndexOf('/') + 1), mime: mimeOf(origin) };
+  const send = async (): Promise<void> =>
+    share(await copyOutgoing(store, path, fileName ?? `${column.name} ${record.seq}`, mimeOf(origin)));
   return (
     <>
       <MediaPreview type={type} path={path} label={column.name} fileName={fileName} />
-      <Button icon="ios-share" label="Open or share" onPress={() => run(() => share(file))} />
+      <Button icon="ios-share" label="Open or share" onPress={() => run(send)} />
       <Notice isProblem text={problem} />
     </>
   );

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { ButtonRow } from '@/components/kit/Buttons';
 import { Glyph, type GlyphName } from '@/components/kit/Glyph';
 import { Words } from '@/components/kit/Words';
@@ -15,11 +15,14 @@ interface NoticeProps {
 }
 
 export function Notice({ text, isProblem, icon, children }: NoticeProps): ReactNode {
+  useEffect(() => {
+    if (text && isProblem) AccessibilityInfo.announceForAccessibility(text);
+  }, [text, isProblem]);
   if (!text) return null;
   const tone = isProblem ? 'red' : 'ink';
   return (
     <View>
-      <View style={styles.line} role={isProblem ? 'alert' : 'status'} aria-live="polite">
+      <View style={styles.line} role={isProblem ? 'alert' : 'status'} accessible>
         <Glyph name={icon ?? (isProblem ? 'error-outline' : 'info-outline')} size={20} tone={tone} />
         <Words tone={tone} style={styles.text}>
           {text}

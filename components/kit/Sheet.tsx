@@ -22,7 +22,7 @@ export const CloseContext = createContext<(() => void) | null>(null);
 /** Keeps screen readers and the keyboard out of what something else covers. */
 export function Layer({ isCovered, children }: PropsWithChildren<{ isCovered: boolean }>): ReactNode {
   return (
-    <View style={styles.under} aria-hidden={isCovered} {...{ inert: isCovered }}>
+    <View style={styles.under} collapsable={false} aria-hidden={isCovered} {...{ inert: isCovered }}>
       {children}
     </View>
   );

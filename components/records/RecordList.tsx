@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/kit/Buttons';
 import { Empty } from '@/components/kit/Empty';
 import { Waiting } from '@/components/kit/Loaded';
@@ -69,6 +69,7 @@ export function RecordList({ table }: { table: Table }): ReactNode {
         onEndReachedThreshold={1}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > SCROLLED_PAST)}
         maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Run } from '@/capture/run';
@@ -21,8 +21,9 @@ import { SPACE } from '@/utils/theme';
 
 export function RunPage({ run }: { run: Run }): ReactNode {
   const { system } = useDevice();
-  const { steps, kept, index, furthest, savedCount, lastSaved, lastLabel } = useObserved(run);
+  const { steps, kept, index, furthest, savedCount, lastSaved } = useObserved(run);
   const { form, workflow, step } = run;
+  const navigation = useNavigation();
   const action = useAction();
   const back = index > 0 ? () => run.back() : undefined;
   useBackButton(back);
@@ -38,12 +39,12 @@ export function RunPage({ run }: { run: Run }): ReactNode {
   const manner: StepManner = {
     method: step.method,
     startsItself: index === furthest && !run.hasCapture,
-    lastLabel,
+    isRepeat: run.isRepeat,
     onSubmit: next,
     onCaptured(cell) {
-      run.noteCapture(cell);
-      // A large file can finish copying after the user has moved on.
-      if (run.step === step) void next();
+      if (cell) run.noteCapture(cell);
+      // A large file can finish copying after the user has moved on or left.
+      if (run.step === step && navigation.isFocused()) void next();
     },
   };
 
@@ -77,7 +78,7 @@ function JustSaved({ run, record }: { run: Run; record: SealedRecord }): ReactNo
   const isVoided = data?.status === 'voided';
   return (
     <View style={styles.saved}>
-      <View style={styles.words} role="status">
+      <View style={styles.words} role="status" accessible>
         <Hint>
           {run.state.savedCount} saved · #{seq}
           {isVoided ? ' is voided' : ''}

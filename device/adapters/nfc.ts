@@ -2,6 +2,7 @@ import type * as Nfc from 'react-native-nfc-manager';
 import type { AccessState } from '@/device/access';
 import { openSettings, type Phone } from '@/device/adapters/permissions';
 import type { TagReader, TagResult } from '@/device/nfc';
+import { sleep } from '@/utils/pace';
 
 type Manager = typeof Nfc.default;
 
@@ -107,6 +108,6 @@ async function release({ default: manager }: NfcLibrary, reading: Promise<unknow
   for (let tries = 0; tries < CANCEL_TRIES; tries += 1) {
     await manager.cancelTechnologyRequest({ throwOnError: false });
     if (hasEnded) return;
-    await new Promise((resolve) => setTimeout(resolve, CANCEL_PAUSE_MS));
+    await sleep(CANCEL_PAUSE_MS);
   }
 }

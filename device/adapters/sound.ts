@@ -1,20 +1,19 @@
 import type * as ExpoAudio from 'expo-audio';
+import { useState } from 'react';
 import { permissionAccess, type Phone } from '@/device/adapters/permissions';
 import type { Player, Recorder, Sound } from '@/device/media';
+import { Emitter } from '@/utils/emitter';
+import { sleep } from '@/utils/pace';
 
-interface Recording {
-  /** What the platform's recorder makes of the high-quality preset. */
-  mime: string;
-  /** A recording stops when the screen locks. */
-  useKeepAwake(): void;
-}
+const STATUS_WAIT_MS = 1000;
 
-export function expoSound(library: typeof ExpoAudio, phone: Phone, { mime, useKeepAwake }: Recording): Sound {
+/** `mime` is what the platform's recorder makes of the high-quality preset. */
+export function expoSound(library: typeof ExpoAudio, phone: Phone, mime: string): Sound {
   const { useAudioRecorder, useAudioPlayer, useAudioPlayerStatus, setAudioModeAsync } = library;
 
   function useRecorder(): Recorder {
-    useKeepAwake();
-    const recorder = useAudioRecorder(library.RecordingPresets.HIGH_QUALITY);
+    const [statuses] = useState(() => new Emitter<ExpoAudio.RecordingStatus>());
+    const recorder = useAudioRecorder(library.RecordingPresets.HIGH_QUALITY, (status) => statuses.emit(status));
     return {
       async start() {
         await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
@@ -22,8 +21,13 @@ export function expoSound(library: typeof ExpoAudio, phone: Phone, { mime, useKe
         recorder.record();
       },
       async stop() {
+        // Android's `stop` swallows its failure, which shows only in a status event.
+        const failed = new Promise<boolean>((resolve) =>
+          statuses.subscribe((status) => status.isFinished && resolve(status.hasError)),
+        );
         await recorder.stop();
-        if (!recorder.uri) throw new Error('Nothing was recorded. Try again.');
+        const hasFailed = await Promise.race([failed, sleep(STATUS_WAIT_MS)]);
+        if (hasFailed || !recorder.uri) throw new Error('Nothing was recorded. Try again.');
         return { uri: recorder.uri, mime };
       },
     };

@@ -2,7 +2,8 @@ import type * as ExpoSqlite from 'expo-sqlite';
 import type { Sql, SqlValue } from '@/device/sql';
 
 export async function openExpoSql(library: Pick<typeof ExpoSqlite, 'openDatabaseAsync'>): Promise<Sql> {
-  const database = await library.openDatabaseAsync('sealbook.db');
+  // A second try would otherwise share the first one's connection, which Android closes when that is collected.
+  const database = await library.openDatabaseAsync('sealbook.db', { useNewConnection: true });
   // The app has a few dozen statements. Keeping them prepared halves its calls into native code.
   const prepared = new Map<string, ExpoSqlite.SQLiteStatement>();
 

@@ -1,4 +1,5 @@
 import type * as Haptics from 'expo-haptics';
+import type * as KeepAwake from 'expo-keep-awake';
 import type * as Sharing from 'expo-sharing';
 import type { AppStateStatic, BackHandlerStatic } from 'react-native';
 import type { Phone } from '@/device/adapters/permissions';
@@ -7,14 +8,19 @@ import { localDecimalMark } from '@/utils/text';
 
 interface Libraries {
   haptics: typeof Haptics;
+  screen: Pick<typeof KeepAwake, 'activateKeepAwakeAsync' | 'deactivateKeepAwake'>;
   sharing: Pick<typeof Sharing, 'shareAsync'>;
   appState: Pick<AppStateStatic, 'addEventListener'>;
   backHandler: Pick<BackHandlerStatic, 'addEventListener'>;
   version: string | null;
 }
 
-export function phoneSystem({ haptics, sharing, appState, backHandler, version }: Libraries, phone: Phone): System {
+export function phoneSystem(
+  { haptics, screen, sharing, appState, backHandler, version }: Libraries,
+  phone: Phone,
+): System {
   let isSharing = false;
+  let holds = 0;
   return {
     version: version ?? 'unknown',
     decimalMark: localDecimalMark(),
@@ -34,6 +40,12 @@ export function phoneSystem({ haptics, sharing, appState, backHandler, version }
       } finally {
         isSharing = false;
       }
+    },
+    keepAwake() {
+      const tag = `hold ${(holds += 1)}`;
+      // Both reject on Android when there is no screen to keep on.
+      const held = Promise.allSettled([screen.activateKeepAwakeAsync(tag)]);
+      return () => void Promise.allSettled([held.then(() => screen.deactivateKeepAwake(tag))]);
     },
     onBackButton(listener) {
       const subscription = backHandler.addEventListener('hardwareBackPress', () => {

@@ -108,5 +108,8 @@ test('exporting both, taking a receipt, and checking the files as the auditor', 
   await app.pick('Pick a key or receipt file', receipt);
   await app.see('It continues the history of 1 receipt.');
   await app.pick('Pick another file', 'test/cases/exports/intact.json');
+  await app.see('Unconfirmed');
+  await app.tap('Add a fingerprint or receipt');
+  await app.pick('Pick a key or receipt file', key);
   await app.see('Failed', 'Reason: key');
 });

@@ -1,5 +1,6 @@
 import type { NdefRecord, NfcTech, TagEvent } from 'react-native-nfc-manager';
 import type { NfcLibrary } from '@/device/adapters/nfc';
+import { sleep } from '@/utils/pace';
 import { encodeUtf8 } from '@/utils/text';
 
 class NfcErrorBase extends Error {}
@@ -12,8 +13,6 @@ interface Request {
   resolve(technology: NfcTech | null): void;
   reject(error: Error): void;
 }
-
-const wait = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 
 export function textTag(text: string): TagEvent {
   const ndefMessage: NdefRecord[] = text ? [{ tnf: 1, type: [84], payload: [2, ...encodeUtf8(`en${text}`)] }] : [];
@@ -38,7 +37,7 @@ export class FakeNfc implements NfcLibrary {
       if (!this.hasHardware) throw new NfcErrorBase('no nfc support');
     },
     requestTechnology: async (technologies) => {
-      await wait(10);
+      await sleep(10);
       this.isListening = true;
       return new Promise(
         (resolve, reject) => (this.request = { technologies: [technologies].flat(), resolve, reject }),
@@ -48,7 +47,7 @@ export class FakeNfc implements NfcLibrary {
       this.request?.reject(new UserCancel());
       this.request = undefined;
       // Android stops listening a second later, even if a newer request has begun.
-      if (this.platform === 'android' && this.isListening) await wait(1000);
+      if (this.platform === 'android' && this.isListening) await sleep(1000);
       this.isListening = false;
     },
     // It hides read errors: a tag that was pulled away looks blank.

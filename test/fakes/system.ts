@@ -17,6 +17,10 @@ export class FakeSystem extends Observable<Record<Haptic, number>> implements Sy
     super({ press: 0, success: 0, error: 0 });
   }
 
+  keepAwake(): () => void {
+    return () => undefined;
+  }
+
   haptic(kind: Haptic): void {
     this.update({ [kind]: this.state[kind] + 1 });
   }

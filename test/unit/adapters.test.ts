@@ -1,3 +1,5 @@
+import { createElement } from 'react';
+import { renderToString } from 'react-dom/server';
 import { expect, test, vi } from 'vitest';
 import { foregroundService } from '@/device/adapters/background';
 import { secureKeystore } from '@/device/adapters/keystore';
@@ -28,7 +30,7 @@ test.each([
   [32, 0],
   [33, 1],
 ])('the foreground service on API %i stays pending, whatever is said of notifications', async (api, prompts) => {
-  const [service, request] = [{ start: vi.fn(), stop: vi.fn() }, vi.fn(async () => 'denied')];
+  const [service, request] = [{ start: vi.fn(async (run) => void run()), stop: vi.fn() }, vi.fn(async () => 'denied')];
   await foregroundService(service, { request }, api).hold();
   const [[task, options]] = service.start.mock.calls;
   expect([options.foregroundServiceType, request.mock.calls.length]).toEqual([['connectedDevice'], prompts]);
@@ -48,17 +50,27 @@ test('a photo is picked untouched, keeps its own format, and can be recovered', 
   expect([await pickers.takePhoto(), (await pickers.recoverPhoto()).uri]).toEqual([null, 'file:///a']);
 });
 
-test('recording is allowed before the recorder is prepared', async () => {
+test('recording is allowed before the recorder is prepared, and a stop that failed gives no file', async () => {
   const steps = [];
-  const recorder = { prepareToRecordAsync: () => steps.push('prepare'), record: () => steps.push('record') };
+  const useAudioRecorder = (_preset, onStatus) => ({
+    uri: 'file:///broken.m4a',
+    prepareToRecordAsync: () => steps.push('prepare'),
+    record: () => steps.push('record'),
+    stop: async () => onStatus({ isFinished: true, hasError: true }),
+  });
   const library = {
     RecordingPresets: {},
-    useAudioRecorder: () => recorder,
+    useAudioRecorder,
     setAudioModeAsync: (mode) => steps.push(mode.allowsRecording),
   };
-  const { useRecorder: open } = expoSound(library, new FakePhone(), { useKeepAwake() {} });
-  await open().start();
+  const { useRecorder } = expoSound(library, new FakePhone(), 'audio/mp4');
+  const recorder = await new Promise((resolve) => {
+    const Screen = () => resolve(useRecorder());
+    renderToString(createElement(Screen));
+  });
+  await recorder.start();
   expect(steps).toEqual([true, 'prepare', 'record']);
+  await expect(recorder.stop()).rejects.toThrow('Nothing was recorded');
 });
 
 test('one share sheet opens at a time, and a system prompt does not count as leaving', async () => {

@@ -106,3 +106,53 @@ test('a run follows a table whose columns have changed', async () => {
     { columnId: 'place', method: 'location' },
   ]);
 });
+
+test('a photo that found no room is kept for another try, and the record waits for a decision', async () => {
+  const world = await World.open(COLUMNS);
+  const form = await formOf(world);
+  world.device.files.freeBytes = async () => 0;
+  form.set('tag', { typed: 'P-1' });
+  await form.attach('photo', 'camera', async () => world.pick('a photo'));
+  expect(await form.save(false)).toBeNull();
+  world.device.files.freeBytes = async () => Infinity;
+  const { picked } = form.state.unstored.photo.kept;
+  await form.attach('photo', 'camera', async () => picked);
+  expect((await form.save(false)).values.photo).toHaveLength(64);
+});
+
+test('a form that is opened again during a copy gets the file, and no draft comes back after its save', async () => {
+  const world = await World.open(COLUMNS);
+  const left = await formOf(world);
+  let saving;
+  world.device.files.freeBytes = async () => {
+    saving = formOf(world).then((reopened) => reopened.save(false));
+    return Infinity;
+  };
+  await left.attach('photo', 'gallery', async () => world.pick('a photo'));
+  expect((await saving).values.photo).toHaveLength(64);
+  await left.flush();
+  expect(await unsavedSlots(world.store, world.tableId)).toEqual([]);
+  expect(await unsavedSlots((await world.restart()).store, world.tableId)).toEqual([]);
+});
+
+test('every label and tag of the record before counts as a repeat', async () => {
+  const world = await World.open(COLUMNS);
+  await saveWorkflow(world.store, { ...(await workflowIn(world)), steps: [usualStep(COLUMNS[1])] });
+  const run = await openRun(world.store, 'w', '.');
+  const cells = [{ value: 'A' }, { value: 'B' }, { value: 'Bay', origin: { via: 'nfc', uid: '04' } }];
+  cells.forEach((cell) => run.noteCapture(cell));
+  for (const areRepeats of [true, false]) {
+    run.form.set('tag', { typed: 'P' });
+    await run.advance();
+    expect(cells.map(run.isRepeat)).toEqual(Array(3).fill(areRepeats));
+  }
+});
+
+test('a double tap on Save takes a sensor’s reading once', async () => {
+  const world = await World.open(COLUMNS);
+  await saveWorkflow(world.store, { ...(await workflowIn(world)), steps: [usualStep(COLUMNS[1])] });
+  vi.useFakeTimers({ toFake: ['performance'] });
+  const run = await openRun(world.store, 'w', '.');
+  run.offer(() => ({ cell: { value: '23.5' }, isFresh: true }));
+  expect([await run.advance(), await run.advance()]).toMatchObject([{ seq: 1 }, null]);
+});

@@ -137,3 +137,9 @@ test('keys are shown as fingerprints, and exported as OpenSSL reads them', () =>
   expect(parsePem(pem.replaceAll('\n', '\r\n'))).toBe(manifest.publicKey);
   expect(parsePem(crypto.generateKeyPairSync('x25519').publicKey.export({ type: 'spki', format: 'pem' }))).toBeNull();
 });
+
+test('a key of small order, for which anyone can sign, verifies nothing', async () => {
+  const identity = Buffer.alloc(64).fill(1, 0, 1);
+  const { verifier } = checkerFor(opensslChecking(crypto, Buffer), identity.toString('base64', 0, 32));
+  expect(await verifier.verify(ZEROS, identity.toString('base64'))).toBe(false);
+});

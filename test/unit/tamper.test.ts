@@ -6,6 +6,7 @@ import { openAmendment, openNewRecord } from '@/capture/openForm';
 import { sealRecord } from '@/proof/record';
 import { seal } from '@/proof/statement';
 import { voidRecord } from '@/store/append';
+import { readRecord } from '@/store/browse';
 import { createDatabase } from '@/store/databases';
 import { writeDraft } from '@/store/drafts';
 import { recordAt } from '@/store/rows';
@@ -40,7 +41,7 @@ const ATTACKS = [
   ['prev_hash changed', 3, 'link', set(3, 'prev_hash = hash')],
   ['seq changed', 3, 'link', set(3, 'seq = 99')],
   ['seq made text', 6, 'link', set(6, "seq = 'x'")],
-  ['seq made negative', 1, 'link', set(3, 'seq = -3')],
+  ['seq made negative', 1, 'link', set(3, 'seq = -9007199254740999')],
   ['signature changed', 3, 'signature', set(3, 'signature = (SELECT signature FROM records WHERE seq = 1)')],
   ['a value changed', 1, 'value', set(1, "values_json = replace(values_json, '1.50', '1.5')")],
   [
@@ -281,4 +282,21 @@ test('a planted trigger swallows no record, and a planted removal deletes nothin
     INSERT INTO removals VALUES ('..'), ('${world.tableId}'), ('${world.tableId.toUpperCase()}')`);
   await (await world.restart()).save({ tag: 'P-7' });
   expect(await verifyAll(world.store, world.tableId)).toMatchObject({ failure: null, pass: { seq: 7 } });
+});
+
+test('breaking a void marker does not let its record be amended, and a correction always finds its target', async () => {
+  const world = await World.withHistory();
+  world.edit(`${set(5, 'voids = NULL')} DELETE FROM corrected_records`);
+  await expect(world.save({ tag: 'P-2' }, { correction: { kind: 'amend', seq: 2, reason: '' } })).rejects.toThrow(
+    'Record 5 was changed',
+  );
+  expect((await readRecord(world.store, world.tableId, 4)).corrects).toBe(1);
+});
+
+test('a sound row is not blamed for the broken one before it', async () => {
+  const world = await World.withHistory();
+  world.edit(set(2, "hash = 'x'"));
+  expect(await world.shown({ filter: 'P-3' })).toMatchObject([
+    { verifyState: 'notChecked', failure: { seq: 2, reason: 'value' } },
+  ]);
 });

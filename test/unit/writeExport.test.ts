@@ -4,6 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { fingerprintOf } from '@/proof/keys';
 import { appendRecords, voidRecord } from '@/store/append';
 import { issueReceipt } from '@/store/receipts';
+import { deleteTable } from '@/store/removal';
 import { readTable } from '@/store/table';
 import { verifyAll } from '@/store/verify';
 import { Cancelled } from '@/utils/errors';
@@ -29,7 +30,7 @@ test.each([
     uncoveredFiles: [],
     tables: [{ lastSeq: 7, filesChecked: request.media === false ? 0 : 1 }, { lastSeq: 0 }],
   });
-  expect((await readTable(world.store, world.tableId)).unexported).toBe(0);
+  expect((await readTable(world.store, world.tableId)).unexported).toBe(request.media === false ? 7 : 0);
 });
 
 test('a date range leaves no hole when the clock went back, and can’t hide a later void', async () => {
@@ -52,6 +53,13 @@ test('a date range leaves no hole when the clock went back, and can’t hide a l
   expect((await unzip(bytes))['Pumps.csv'].toString()).toContain('"voided","day 2"');
   expect((await check(bytes, { receipts: [receipt] })).verdict).toBe('unconfirmed');
   expect((await readTable(world.store, world.tableId)).unexported).toBe(7);
+
+  // Changing a row between the check and the writing must not drop its void from the signed list.
+  const { flush } = world.store.anchors;
+  world.store.anchors.flush = async () => world.edit('UPDATE records SET id = upper(id) WHERE seq = 2');
+  await expect(exportOf(world, { range })).rejects.toThrow('changed during the export');
+  world.store.anchors.flush = flush;
+  world.edit('UPDATE records SET id = lower(id)');
 
   const none = await exportOf(world, { range: { from: '2028-01-01T00:00:00.000Z', to: null } });
   expect(await check(none.bytes)).toMatchObject({ verdict: 'verified', tables: [{ firstSeq: 1, lastSeq: 0 }] });
@@ -76,6 +84,11 @@ test('a large table is written in pages while saves go on', async () => {
 test.each([
   ["UPDATE records SET values_json = 'not JSON', source = '=cmd' WHERE seq = 2", { seq: 2, reason: 'value' }, 6],
   ['DELETE FROM records WHERE seq = 6', { seq: 6, reason: 'link' }, 5],
+  [
+    "UPDATE records SET values_json = printf('%.50000c%.50000c', '[', ']') WHERE seq = 2",
+    { seq: 2, reason: 'value' },
+    6,
+  ],
   ['DELETE FROM schemas', { seq: null, reason: 'schema' }, 6],
   ["UPDATE tables SET public_key = 'x'", { seq: 1, reason: 'signature' }, 6],
   [null, { seq: 3, reason: 'media' }, 6],
@@ -147,4 +160,11 @@ test('any names give file names that are safe and distinct', () => {
       for (const stem of stems) expect(stem).toMatch(/^(?![ .-])[^\p{Cc}/\\:*?"<>|]{1,60}(?<![ .])$/u);
     }),
   );
+});
+
+test('an export that was just shared outlives the deletion of its table', async () => {
+  const world = await World.withHistory();
+  const { file } = await exportOf(world);
+  await deleteTable(world.store, world.tableId);
+  expect(readdirSync(world.path('outbox'))).toEqual([file.name]);
 });
