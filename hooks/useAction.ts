@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useDevice } from '@/contexts/device';
 import { messageOf } from '@/utils/errors';
 
@@ -32,5 +32,5 @@ export function useAction(): Action {
     setBusy(false);
   }
 
-  return { run, isBusy, problem, forgetProblem: () => setProblem(undefined) };
+  return { run, isBusy, problem, forgetProblem: useCallback(() => setProblem(undefined), []) };
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { type Action, useAction } from '@/hooks/useAction';
 
 export interface Edits<Value> extends Action {
@@ -13,14 +13,19 @@ export function useEdits<Value extends object>(initial: Value): Edits<Value> {
   const [value, setValue] = useState(initial);
   const hasChanged = useRef(false);
   const action = useAction();
+  const { forgetProblem } = action;
+  const change = useCallback(
+    (part: Partial<Value>) => {
+      hasChanged.current = true;
+      forgetProblem();
+      setValue((current) => ({ ...current, ...part }));
+    },
+    [forgetProblem],
+  );
   return {
     ...action,
     value,
-    change(part) {
-      hasChanged.current = true;
-      action.forgetProblem();
-      setValue((current) => ({ ...current, ...part }));
-    },
+    change,
     isUnsaved: () => hasChanged.current,
     markSaved() {
       hasChanged.current = false;

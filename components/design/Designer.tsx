@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { ColumnEditor } from '@/components/design/ColumnEditor';
 import { describeColumn } from '@/components/design/columnTypes';
 import { Button } from '@/components/kit/Buttons';
@@ -40,6 +40,18 @@ export function Designer<Saved>({ title, initial, table, note, save, onSaved }: 
   const [opened, setOpened] = useState<Column>();
   const isFull = design.columns.length >= LIMITS.columns;
   const nameError = problem && nameProblem(design.name, LIMITS.tableName);
+  // Up to 200 rows, which typing the table's name must not draw again.
+  const columnList = useMemo(
+    () => (
+      <OrderedList
+        items={design.columns}
+        describe={(column) => ({ key: column.id, title: column.name, detail: describeColumn(column) })}
+        onOpen={setOpened}
+        onReorder={(columns) => change({ columns })}
+      />
+    ),
+    [design.columns, change],
+  );
 
   async function submit(): Promise<void> {
     const saved = await save(design);
@@ -66,12 +78,7 @@ export function Designer<Saved>({ title, initial, table, note, save, onSaved }: 
         autoFocus={!initial.name}
       />
       <Labelled label="Columns">
-        <OrderedList
-          items={design.columns}
-          describe={(column) => ({ key: column.id, title: column.name, detail: describeColumn(column) })}
-          onOpen={setOpened}
-          onReorder={(columns) => change({ columns })}
-        />
+        {columnList}
         <Button icon="add" label="Add column" disabled={isFull} onPress={addColumn} />
         {isFull && <Hint>{TOO_MANY_COLUMNS}</Hint>}
       </Labelled>
