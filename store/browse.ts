@@ -7,7 +7,7 @@ import type { Store } from '@/store/store';
 import { readTable, type Table } from '@/store/table';
 import type { VerifyState } from '@/types/record';
 
-const PAGE_ROWS = 30;
+const PAGE_ROWS = 24;
 
 export interface ShownRecord extends CheckedRecord {
   verifyState: VerifyState;

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/kit/Buttons';
 import { Empty } from '@/components/kit/Empty';
@@ -11,17 +11,27 @@ import { RecordRow } from '@/components/records/RecordRow';
 import { RecordsHeader } from '@/components/records/RecordsHeader';
 import { RunButton } from '@/components/workflows/RunButton';
 import { useRecordPages } from '@/hooks/useRecordPages';
+import type { ShownRecord } from '@/store/browse';
 import type { Table } from '@/store/table';
 import { messageOf } from '@/utils/errors';
 import { SPACE } from '@/utils/theme';
 
 const SCROLLED_PAST = 240;
 
+// Tampered rows can share a seq.
+function keyOf({ record, failure }: ShownRecord, index: number): string {
+  return failure ? `row ${index}` : `${record.seq}`;
+}
+
 export function RecordList({ table }: { table: Table }): ReactNode {
   const [filter, setFilter] = useState('');
   const { query, records, setScrolled } = useRecordPages(table.id, filter);
   const isOpen = table.standing === 'open';
   const add = { icon: 'add', label: 'New record', onPress: () => router.navigate(`/table/${table.id}/add`) } as const;
+  const renderRow = useCallback(
+    ({ item }: { item: ShownRecord }) => <RecordRow tableId={table.id} columns={table.columns} shown={item} />,
+    [table.id, table.columns],
+  );
 
   function nothing(): ReactNode {
     if (query.isError) return null;
@@ -49,8 +59,8 @@ export function RecordList({ table }: { table: Table }): ReactNode {
     >
       <FlashList
         data={query.isError ? [] : records}
-        keyExtractor={({ record, failure }, index) => (failure ? `row ${index}` : `${record.seq}`)}
-        renderItem={({ item }) => <RecordRow tableId={table.id} columns={table.columns} shown={item} />}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
         ListHeaderComponent={
           <RecordsHeader table={table} isDrawn={!query.isPending}>
             {table.newestSeq > 0 && (

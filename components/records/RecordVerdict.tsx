@@ -7,6 +7,7 @@ import { ProgressBar } from '@/components/kit/ProgressBar';
 import { ProofBadge } from '@/components/records/ProofBadge';
 import { StandingNotice } from '@/components/records/StandingNotice';
 import { useServices } from '@/contexts/services';
+import { useGiveWay } from '@/hooks/useGiveWay';
 import { useWork } from '@/hooks/useWork';
 import { explainFailure } from '@/proof/failure';
 import { readRecord, type RecordDetail } from '@/store/browse';
@@ -19,8 +20,9 @@ import { localTime } from '@/utils/time';
 export function RecordVerdict({ detail }: { detail: RecordDetail }): ReactNode {
   const { store } = useServices();
   const { table, record, status } = detail;
+  const giveWay = useGiveWay();
   const { query, progress } = useWork([table.id, record.seq, table.standing], async (work) => {
-    await verifyRecord(store, table.id, record.seq, work);
+    await verifyRecord(store, table.id, record.seq, { ...work, giveWay });
     return (await readRecord(store, table.id, record.seq)).verifyState;
   });
   const route = `/table/${table.id}/record/${record.seq}`;
