@@ -1,13 +1,7 @@
 import { fromPreset } from '@/capture/presets';
-import { workflows } from '@/store/definitions';
-import { holdDraft, writeDraft } from '@/store/drafts';
-import type { Store } from '@/store/store';
 import { type Column, type ColumnType, isMediaType } from '@/types/column';
-import { LIMITS } from '@/types/limits';
 import type { Entries } from '@/types/value';
 import type { Method, Step, Workflow } from '@/types/workflow';
-import { Refusal } from '@/utils/errors';
-import { acceptName } from '@/utils/names';
 
 export const METHOD_NAMES: Record<Method, string> = {
   manual: 'By hand',
@@ -71,24 +65,4 @@ export function defaultsOf(steps: RunStep[]): Entries {
 export function keptSteps(steps: RunStep[], entries: Entries): RunStep[] {
   const kept = steps.filter(({ column }) => column.sticky && entries[column.id]);
   return kept.length < steps.length ? kept : [];
-}
-
-/** Throws a Refusal when the workflow breaks a rule. */
-export async function saveWorkflow(store: Store, workflow: Workflow): Promise<void> {
-  const name = acceptName(workflow.name, LIMITS.workflowName);
-  if (!workflow.tableId) throw new Refusal('Choose a table.');
-  if (workflow.steps.length === 0) throw new Refusal('Add at least one step.');
-  const before = (await workflows.list(store)).find(({ id }) => id === workflow.id);
-  await workflows.save(store, { ...workflow, name });
-  if (before && before.tableId !== workflow.tableId) await dropRun(store, before);
-}
-
-export async function deleteWorkflow(store: Store, workflow: Workflow): Promise<void> {
-  await dropRun(store, workflow);
-  await workflows.remove(store, workflow.id);
-}
-
-async function dropRun(store: Store, { id, tableId }: Workflow): Promise<void> {
-  await writeDraft(store, tableId, `workflow:${id}`, null);
-  holdDraft(store, tableId, `workflow:${id}`, null);
 }

@@ -13,9 +13,10 @@ export interface TabStop {
 }
 
 export function TabStrip({ stops, state, navigation, insets }: BottomTabBarProps & { stops: TabStop[] }): ReactNode {
+  const { ground, ink } = usePalette();
   const current = state.routes[state.index]?.name;
   return (
-    <View role="tablist" style={[styles.strip, { backgroundColor: usePalette().ground, paddingBottom: insets.bottom }]}>
+    <View role="tablist" style={[styles.strip, { backgroundColor: ground, paddingBottom: insets.bottom }]}>
       {stops.map(({ route, label, icon }) => (
         <Tap
           key={route}
@@ -26,6 +27,7 @@ export function TabStrip({ stops, state, navigation, insets }: BottomTabBarProps
           style={styles.stop}
         >
           <Glyph name={icon} size={36} tone={route === current ? 'ink' : 'grey'} />
+          {route === current && <View style={[styles.underline, { backgroundColor: ink }]} />}
         </Tap>
       ))}
     </View>
@@ -34,5 +36,6 @@ export function TabStrip({ stops, state, navigation, insets }: BottomTabBarProps
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACE.small },
+  underline: { position: 'absolute', left: SPACE.large, right: SPACE.large, bottom: SPACE.small, height: 2 },
   stop: { paddingHorizontal: SPACE.medium, paddingVertical: 14 },
 });

@@ -47,7 +47,7 @@ export function RecordsHeader({
         {standing === 'open' && <DraftLinks tableId={id} />}
         {standing === 'open' && recordCount > 0 && <RunButton tableId={id} />}
         {(recordCount > 0 || failure) && (
-          <Button icon="verified" label="Verify All" onPress={() => router.navigate(`/table/${id}/verify`)} />
+          <Button icon="rule" label="Verify All" onPress={() => router.navigate(`/table/${id}/verify`)} />
         )}
       </ButtonRow>
       {children}

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { METHOD_NAMES, type RunStep, saveWorkflow, stepsOf, usualStep } from '@/capture/workflow';
+import { METHOD_NAMES, type RunStep, stepsOf, usualStep } from '@/capture/workflow';
+import { saveWorkflow } from '@/capture/workflowEdits';
 import { describeColumn } from '@/components/design/columnTypes';
 import { Button } from '@/components/kit/Buttons';
 import { ChoiceSheet } from '@/components/kit/Choice';

@@ -1,8 +1,9 @@
 // Three whole jobs, done as a new user would do them.
 
+import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { PHOTO, test } from './support/app';
-import { verify } from './support/verify';
+import { readCode, verify } from './support/verify';
 
 test('inspecting 20 pumps with a repeat workflow, amending one and voiding one', async ({ app }) => {
   await app.startWith(
@@ -71,7 +72,11 @@ test('exporting both, taking a receipt, and checking the files as the auditor', 
   await app.loadSample();
   await app.tap(/^North site/, /^Pumps/, 'Verify All', 'Show a receipt');
   const receipt = await app.share('Share as a file');
+  expect(await readCode(app.role('img', 'The receipt as a QR code'))).toBe(readFileSync(receipt, 'utf8'));
   await app.tab('Settings');
+  await app.tap('QR code');
+  const shownKey = await readCode(app.role('img', 'The fingerprint as a QR code'));
+  await app.tap('Back');
   const key = await app.share('Export public key');
   await app.tap(/^Export Records/);
   await app.choose('Format', 'CSV with semicolons');
@@ -102,7 +107,7 @@ test('exporting both, taking a receipt, and checking the files as the auditor', 
   await app.pick('Pick a file', zip);
   await app.see('Unconfirmed');
   await app.tap('Add a fingerprint or receipt', 'Scan a fingerprint or receipt');
-  await app.showLabel(/Signed by the key (.*)/.exec(output)[1]);
+  await app.showLabel(shownKey);
   await app.see('Verified');
   await app.tap('Add a fingerprint or receipt');
   await app.pick('Pick a key or receipt file', receipt);

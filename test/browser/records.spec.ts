@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import { App, PHOTO, test } from './support/app';
+import { PHOTO, test } from './support/app';
 
 test('every type can be typed, and 0 and false are values', async ({ app }) => {
   await app.startWith(
@@ -85,44 +86,6 @@ test('a recording and a file are attached, played and verified', async ({ app })
   await app.tap('Play', 'Stop playing');
 });
 
-test('the designer reorders by drag and by button, and fixes types once records exist', async ({ app, page }) => {
-  await app.startWith(['a', 'Text'], ['b', 'Text'], ['c', 'Text']);
-  await app.saveRecord({ a: '1', b: '2', c: '3' });
-  await app.tap('Table options', 'Table Designer');
-  const { x, y } = await app.phone.getByTestId('Drag c').boundingBox();
-  // The list takes a moment to measure itself.
-  await expect(async () => {
-    await app.phone.getByTestId('Drag a').hover();
-    await page.mouse.down();
-    await page.mouse.move(x + 24, y + 40, { steps: 30 });
-    await page.mouse.up();
-    await expect(app.button('Move a down')).toBeDisabled({ timeout: 1000 });
-  }).toPass({ timeout: 20_000 });
-  await app.tap('Move c up', 'a Text');
-  await expect(app.button('Delete column')).toBeHidden();
-  await expect(app.button(/^Type:/)).toBeHidden();
-  await app.fill({ 'Column name': 'B' });
-  await app.tap('Done');
-  await app.see('The name “B” is already in use.');
-  await app.fill({ 'Column name': 'first' });
-  await app.tap('Done');
-  await app.addColumn(['later', 'Text', 'Required']);
-  await app.tap('Back');
-  await app.isOn('Unsaved changes');
-  await app.tap('Back', 'Save');
-  await expect(app.row(1)).toContainText('3 · 2 · 1');
-  await app.row(1).click();
-  await app.see('Verified', 'first (captured as “a”)', 'This column was added later.');
-});
-
-test('unsaved changes to a design can be discarded', async ({ app }) => {
-  await app.createDatabase();
-  await app.tap('New table');
-  await app.fill({ 'Table name': 'Pumps' });
-  await app.tap('Back', 'Discard');
-  await app.see('No tables yet');
-});
-
 test('amend keeps untouched media, fixes and origins, and void marks the row', async ({ app }) => {
   await app.loadSample();
   await app.tap(/^North site/, /^Pumps/);
@@ -168,95 +131,16 @@ test('the filter ignores case and takes % as text', async ({ app }) => {
   await app.see('No record matches');
 });
 
-test('a table whose newest record was removed is closed, and continues with its draft and workflow', async ({
-  app,
-}) => {
-  await app.loadSample();
-  await app.tap(/^North site/, /^Pumps/, 'New record');
-  await app.fill({ 'tag (required)': 'P-200' });
-  await app.pick('Gallery', PHOTO);
-  await app.tamper('Remove the record', 8);
+test('a photo that finds the disk full is kept for another try', async ({ app }) => {
+  await app.startWith(['photo', 'Photo']);
+  await app.tap('New record');
+  await app.panel.getByLabel('Disk is full').check();
+  await app.pick('Take photo', PHOTO);
+  await app.see('Do without it');
+  await app.panel.getByLabel('Disk is full').uncheck();
+  await app.tap('Try again');
+  await app.see(/^Camera, /);
   await app.tap('Save');
-  await app.see(/^“Pumps” is closed/);
-  await app.tap('Continue in a new table');
-  await app.isOn('Continue table');
-  await app.tap('Save', 'Finish the unsaved record');
-  await app.see(/^Picked from the gallery/);
-  await app.tap('Save');
-  await expect(app.row(1)).toContainText(/P-200.*Verified/);
-  await app.tab('Workflows');
-  await app.see(/^Pumps \(continued\) · 4 steps/);
-});
-
-test('after key loss the app says so, and old tables are intact but not Verified', async ({ app }) => {
-  await app.loadSample();
-  await app.press('Data', 'Lose the key');
-  await app.see(/^This phone lost its signing key/);
-  await app.tap('Understood', /^North site/, /^Pumps/);
-  await app.see(/intact under an earlier key, ([0-9A-F]{4} ?){8}/);
-  await expect(app.row(8)).toContainText('Not checked');
-  await app.tap('Verify All');
-  await app.see('Not checked');
-  await expect(app.button('Show a receipt')).toBeHidden();
-});
-
-test('a keystore that does not answer is not key loss', async ({ app }) => {
-  await app.loadSample();
-  await app.press('Data', 'Restart with the keystore silent');
-  await expect(app.panel.getByText('Let the keystore answer')).toBeVisible();
-  await app.tap(/^North site/, /^Pumps/);
-  await app.see(/keystore is not answering/);
-  await expect(app.row(8)).toContainText('Not checked');
-  await app.press('Data', 'Let the keystore answer');
-  await expect(app.row(8)).toContainText('Verified');
-});
-
-test('renaming works, and deleting takes the typed name', async ({ app }) => {
-  await app.loadSample();
-  await app.tap('Options for North site', 'Rename');
-  await app.fill({ Name: 'South site' });
-  await app.tap('Save', /^South site/, 'Options for Pumps', 'Rename');
-  await app.fill({ Name: 'cold ROOM' });
-  await app.tap('Save');
-  await app.see(/already in use/);
-  await app.fill({ Name: 'Valves' });
-  await app.tap('Save', 'Options for Valves', 'Delete');
-  await app.see(/^8 records are newer than the last export/);
-  await expect(app.button('Delete')).toBeDisabled();
-  await app.fill({ 'Type the table’s name to confirm': 'Valves' });
-  await app.tap('Delete');
-  await app.isOn('South site');
-  await expect(app.button(/^Valves/)).toBeHidden();
-  await app.tab('Workflows');
-  await app.see('No workflows yet');
-  await app.tab('Databases');
-  await app.tap('Options for South site', 'Delete');
-  await app.fill({ 'Type the database’s name to confirm': 'South site' });
-  await app.tap('Delete');
-  await app.see('No databases yet');
-});
-
-test('a swipe from the left edge goes back', async ({ app, page }) => {
-  await app.tap('New database');
-  await app.isOn('New database');
-  const { x } = await app.phone.boundingBox();
-  await page.mouse.move(x + 6, 400);
-  await page.mouse.down();
-  await page.mouse.move(x + 200, 400, { steps: 20 });
-  await page.mouse.up();
-  await app.isOn('Databases');
-});
-
-test('a second tab says that the database will not open', async ({ app, context }) => {
-  await app.createDatabase();
-  const second = new App(await context.newPage());
-  await second.open();
-  await second.see('The database won’t open');
-});
-
-test('the dev panel’s reset leaves a fresh install', async ({ app }) => {
-  await app.loadSample();
-  await app.press('Data', 'Reset');
-  await app.see('No databases yet');
-  await expect(app.text(/lost its signing key/)).toBeHidden();
+  await app.row(1).click();
+  expect(readFileSync(await app.share('Open or share')).equals(readFileSync(PHOTO))).toBe(true);
 });

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { deleteWorkflow } from '@/capture/workflow';
+import { deleteWorkflow } from '@/capture/workflowEdits';
 import { Confirm } from '@/components/kit/Confirm';
 import { Loaded } from '@/components/kit/Loaded';
 import { goBack, Page } from '@/components/kit/Page';
