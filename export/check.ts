@@ -19,7 +19,7 @@ import type { Member } from '@/export/member';
 import { type ExportFailure, newReport, type Report } from '@/export/report';
 import type { Trust } from '@/export/trust';
 import { fingerprintOf } from '@/proof/keys';
-import { checkerFor, openStatement } from '@/proof/statement';
+import { openSelfSigned } from '@/proof/statement';
 import type { SealedRecord } from '@/types/record';
 import type { Work } from '@/types/work';
 import { isObject } from '@/utils/json';
@@ -105,8 +105,7 @@ function acceptBundle(candidate: unknown): Bundle {
 }
 
 async function openManifest(bundle: Bundle, checking: Checking): Promise<Manifest | null> {
-  const key = manifestShape.safeParse(bundle.manifest).data?.publicKey;
-  const manifest = key ? await openStatement(bundle.manifest, manifestShape, checkerFor(checking, key)) : null;
+  const manifest = await openSelfSigned(bundle.manifest, manifestShape, checking);
   const ids = manifest?.tables.map(({ id }) => id) ?? [];
   // A table listed twice could show a receipt one history and the reader another.
   const isOneForOne = ids.length === bundle.tables.length && new Set(ids).size === ids.length;

@@ -3,7 +3,7 @@ import { type Manifest, Unreadable } from '@/export/format';
 import { parseStrictly } from '@/export/json';
 import { type Receipt, receiptShape } from '@/proof/receipt';
 import type { SchemaVersion } from '@/proof/schema';
-import { checkerFor, openStatement } from '@/proof/statement';
+import { openSelfSigned } from '@/proof/statement';
 import type { SealedRecord } from '@/types/record';
 
 /** Compares one receipt with an export, as the export's sound parts go by. */
@@ -21,8 +21,7 @@ export class ReceiptCheck {
     } catch (error) {
       if (!(error instanceof Unreadable)) throw error;
     }
-    const key = receiptShape.safeParse(candidate).data?.publicKey;
-    return new ReceiptCheck(key ? await openStatement(candidate, receiptShape, checkerFor(checking, key)) : null);
+    return new ReceiptCheck(await openSelfSigned(candidate, receiptShape, checking));
   }
 
   seeRecords(records: SealedRecord[]): void {

@@ -46,17 +46,24 @@ export async function verifyChain(claim: Claim, evidence: Evidence, checker: Che
   const next = { ...claim.first };
   const pending: Batch[] = [];
 
+  async function hasIntactMedia(record: SealedRecord, mediaColumns: readonly { id: string }[]): Promise<boolean> {
+    const values = valuesOf(record);
+    for (const { id } of mediaColumns) {
+      const sha256 = values[id];
+      if (sha256 === undefined) continue;
+      if (typeof sha256 !== 'string' || !(await evidence.isMediaIntact(sha256))) return false;
+    }
+    return true;
+  }
+
   async function begin(candidates: readonly unknown[]): Promise<Batch> {
     const records: SealedRecord[] = [];
     let failure: Failure | null = null;
     for (const candidate of candidates) {
       const record = candidate as SealedRecord;
       let reason = next.seq > claim.lastSeq ? 'link' : linkOrValueFault(candidate, next, checker);
-      for (const { id } of schemaAt(mediaSchemas, next.seq)?.columns ?? []) {
-        const sha256 = reason ? undefined : valuesOf(record)[id];
-        if (sha256 === undefined) continue;
-        if (typeof sha256 !== 'string' || !(await evidence.isMediaIntact(sha256))) reason = 'media';
-      }
+      const mediaColumns = schemaAt(mediaSchemas, next.seq)?.columns ?? [];
+      if (!reason && mediaColumns.length > 0 && !(await hasIntactMedia(record, mediaColumns))) reason = 'media';
       if (reason) {
         failure = wrongEnd() ?? { seq: next.seq, reason };
         break;

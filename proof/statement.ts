@@ -23,10 +23,9 @@ export interface Checker {
   hashText(text: string): string;
 }
 
-export function checkerFor(
-  { hashText, verifierFor }: Pick<Checker, 'hashText'> & { verifierFor(publicKey: string): Verifier },
-  publicKey: string,
-): Checker {
+type Primitives = Pick<Checker, 'hashText'> & { verifierFor(publicKey: string): Verifier };
+
+export function checkerFor({ hashText, verifierFor }: Primitives, publicKey: string): Checker {
   return { hashText, verifier: isUsableKey(publicKey) ? verifierFor(publicKey) : TRUST_NOTHING };
 }
 
@@ -67,4 +66,14 @@ export async function openStatement<Statement extends Seal>(
   return hashesTo(() => canonicalJson(payload), hash, checker) && (await isSigned({ hash, signature }, checker))
     ? statement
     : null;
+}
+
+/** Opens a statement under the key that it names. Whether that key can be trusted is for the caller to decide. */
+export async function openSelfSigned<Statement extends Seal & { publicKey: string }>(
+  candidate: unknown,
+  shape: z.ZodType<Statement>,
+  primitives: Primitives,
+): Promise<Statement | null> {
+  const key = shape.safeParse(candidate).data?.publicKey;
+  return key ? openStatement(candidate, shape, checkerFor(primitives, key)) : null;
 }

@@ -28,12 +28,16 @@ export function listDatabases(store: Store): Promise<DatabaseSummary[]> {
 export async function readDatabase(store: Store, id: string): Promise<Database> {
   const summary = (await listDatabases(store)).find((database) => database.id === id);
   if (!summary) throw new Missing('database');
+  return withTables(store, summary);
+}
+
+async function withTables(store: Store, { id, name }: DatabaseSummary): Promise<Database> {
   const rows = await store.db.all<{ id: string }>('SELECT id FROM tables WHERE database_id = ? ORDER BY rowid', [id]);
-  return { id, name: summary.name, tables: await Promise.all(rows.map((row) => readTable(store, row.id))) };
+  return { id, name, tables: await Promise.all(rows.map((row) => readTable(store, row.id))) };
 }
 
 export async function readDatabases(store: Store): Promise<Database[]> {
-  return Promise.all((await listDatabases(store)).map(({ id }) => readDatabase(store, id)));
+  return Promise.all((await listDatabases(store)).map((summary) => withTables(store, summary)));
 }
 
 export async function createDatabase(store: Store, typedName: string): Promise<string> {

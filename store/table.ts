@@ -67,10 +67,14 @@ export function isClosed({ standing }: Table): boolean {
 }
 
 export function assertOpen(table: Table): asserts table is OpenTable {
-  if (table.standing === 'unavailable') throw new Refusal(KEYSTORE_SILENT);
+  assertAvailable(table);
   if (isClosed(table)) {
     throw new Refusal(`“${table.name}” is closed and takes nothing new. Open it to continue in a new table.`);
   }
+}
+
+export function assertAvailable(table: Table): void {
+  if (table.standing === 'unavailable') throw new Refusal(KEYSTORE_SILENT);
 }
 
 export async function readTable(store: Store, id: string): Promise<Table> {

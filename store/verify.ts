@@ -3,16 +3,14 @@ import { noteCorrection } from '@/proof/corrections';
 import { type Failure, SCHEMA_FAILURE } from '@/proof/failure';
 import { ZEROS } from '@/proof/statement';
 import { readRecord } from '@/store/browse';
-import { KEYSTORE_SILENT } from '@/store/keys';
 import { isMediaIntact } from '@/store/media';
 import { noteFailure, notePass } from '@/store/outcomes';
 import { recordBatches } from '@/store/rows';
 import type { Pass, Store } from '@/store/store';
-import { readTable, type Table } from '@/store/table';
+import { assertAvailable, readTable, type Table } from '@/store/table';
 import { isMediaType } from '@/types/column';
 import type { SealedRecord } from '@/types/record';
 import type { Work } from '@/types/work';
-import { Refusal } from '@/utils/errors';
 
 export interface Verification {
   /** The table as it stood when the walk began. */
@@ -69,7 +67,7 @@ export async function verifyAgain(store: Store, tableId: string, work: Work = {}
 /** Recomputes one record's proof, files included, and makes sure of the chain that it stands in. */
 export async function verifyRecord(store: Store, tableId: string, seq: number, work: Work = {}): Promise<void> {
   const { table, record, failure } = await readRecord(store, tableId, seq);
-  if (table.standing === 'unavailable') throw new Refusal(KEYSTORE_SILENT);
+  assertAvailable(table);
   if (failure?.seq === seq) return;
   for (const { id, type } of table.isSchemaSound ? table.columns : []) {
     const sha256 = record.values[id];
@@ -81,7 +79,7 @@ export async function verifyRecord(store: Store, tableId: string, seq: number, w
 }
 
 async function walk(store: Store, table: Table, after: Pass | undefined, work: Walk): Promise<Verification> {
-  if (table.standing === 'unavailable') throw new Refusal(KEYSTORE_SILENT);
+  assertAvailable(table);
   const pass: Pass = { seq: 0, hash: ZEROS, corrections: new Map(), ...after };
   const intactFiles = new Set<string>();
   let clockWentBackAt: number | null = null;

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ComponentType, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ComponentType, type ReactNode, useState } from 'react';
 import { AccessNotice } from '@/components/capture/AccessNotice';
 import { FixPanel } from '@/components/capture/FixPanel';
 import type { PanelProps } from '@/components/capture/panel';
@@ -12,6 +12,7 @@ import { Page } from '@/components/kit/Page';
 import { Sheet } from '@/components/kit/Sheet';
 import { useDevice } from '@/contexts/device';
 import { useAccess } from '@/hooks/useAccess';
+import { useOnAppear } from '@/hooks/useOnAppear';
 import type { Cell } from '@/types/value';
 
 export type Hardware = 'scanner' | 'nfc' | 'locator';
@@ -49,8 +50,7 @@ export function Capture({
   const { Panel, title, ...button } = WAYS[hardware];
   const start = (): Promise<void> => access.ask().then(setOpen);
   const close = (): void => setOpen(false);
-  const onAppear = useEffectEvent(() => step?.startsItself && start());
-  useEffect(() => void onAppear(), []);
+  useOnAppear(() => step?.startsItself && start());
 
   function finish(cell: Cell): void {
     device.system.haptic('success');

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { Button } from '@/components/kit/Buttons';
 import { Empty } from '@/components/kit/Empty';
 import { Page } from '@/components/kit/Page';
@@ -6,6 +6,7 @@ import { Sheet } from '@/components/kit/Sheet';
 import { useDevice } from '@/contexts/device';
 import type { PickedFile } from '@/device/media';
 import { useAction } from '@/hooks/useAction';
+import { useOnAppear } from '@/hooks/useOnAppear';
 import { useElapsed } from '@/hooks/useTick';
 
 interface RecorderSheetProps {
@@ -21,13 +22,12 @@ export function RecorderSheet({ onRecorded, onClose }: RecorderSheetProps): Reac
   const isRecording = useRef(false);
   const elapsed = new Date(useElapsed()).toISOString().slice(11, 19).replace(/^00:/, '');
 
-  const onAppear = useEffectEvent(() =>
+  useOnAppear(() =>
     run(async () => {
       await recorder.start();
       isRecording.current = true;
     }),
   );
-  useEffect(() => void onAppear(), []);
   // A recording stops when the screen locks.
   useEffect(() => system.keepAwake(), [system]);
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { AccessNotice } from '@/components/capture/AccessNotice';
 import { Empty } from '@/components/kit/Empty';
 import { Hint } from '@/components/kit/Labelled';
@@ -8,6 +8,7 @@ import { Row } from '@/components/kit/Row';
 import { useDevice } from '@/contexts/device';
 import type { Peripheral } from '@/device/bluetooth';
 import { useAccess } from '@/hooks/useAccess';
+import { useOnAppear } from '@/hooks/useOnAppear';
 import { useSnapshot } from '@/hooks/useStored';
 import { useTick } from '@/hooks/useTick';
 import { mappings } from '@/store/definitions';
@@ -26,9 +27,8 @@ export function Nearby({ onPick }: { onPick(device: PickedDevice): void }): Reac
   const [heard] = useState(() => new Map<string, Peripheral>());
   const [problem, setProblem] = useState<string>();
   const isScanning = useIsFocused() && access.state === 'granted' && !problem;
-  const onAppear = useEffectEvent(() => access.ask());
+  useOnAppear(() => access.ask());
   useTick();
-  useEffect(() => void onAppear(), []);
   useEffect(() => {
     if (!isScanning) return;
     return bluetooth.scan(

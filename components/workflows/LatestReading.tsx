@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { canConnect } from '@/ble/ingestion';
 import { latestReading } from '@/ble/latest';
 import { ageOf } from '@/ble/packet';
@@ -14,6 +14,7 @@ import { useServices } from '@/contexts/services';
 import { useAccess } from '@/hooks/useAccess';
 import { useFeed } from '@/hooks/useFeed';
 import { useObserved } from '@/hooks/useObserved';
+import { useOnAppear } from '@/hooks/useOnAppear';
 import { useSnapshot } from '@/hooks/useStored';
 import { mappings } from '@/store/definitions';
 import type { Column } from '@/types/column';
@@ -47,8 +48,7 @@ function Live({
   const { packet, status } = useFeed(mapping, canConnect(access.state));
   const hasEntry = useObserved(run.form).draft.entries[column.id] !== undefined;
   const { cell, isFresh, problem } = latestReading(pool, mapping, column);
-  const onAppear = useEffectEvent(() => access.ask());
-  useEffect(() => void onAppear(), []);
+  useOnAppear(() => access.ask());
   useEffect(() => run.offer(() => latestReading(pool, mapping, column)), [run, pool, mapping, column]);
 
   function take(reading: Cell): void {
