@@ -1,3 +1,4 @@
+import { holdUnstored, isOnlyCopy, readUnstored, unstoredAfter } from '@/capture/unstored';
 import type { PickedFile, Pickers } from '@/device/media';
 import { awaitingDrafts, holdDraft, readDraft, writeDraft } from '@/store/drafts';
 import { keepFile } from '@/store/media';
@@ -6,10 +7,6 @@ import type { Cell, MediaOrigin } from '@/types/value';
 import { closing } from '@/utils/bytes';
 import { UNKNOWN_MIME } from '@/utils/fileNames';
 import { nowIso } from '@/utils/time';
-
-export function isOnlyCopy(via: MediaOrigin['via']): boolean {
-  return via === 'camera' || via === 'microphone';
-}
 
 /** Moves a picked file into the table's folder. A refused file's temporary copy goes too, unless it is the only one. */
 export async function attachFile(
@@ -39,9 +36,18 @@ export async function recoverPhoto(store: Store, pickers: Pick<Pickers, 'recover
     const draft = await readDraft(store, tableId, slot);
     if (!draft?.awaiting) continue;
     const picked = await pickers.recoverPhoto();
-    const cell = picked && (await attachFile(store, tableId, picked, draft.awaiting.via));
-    const entries = cell ? { ...draft.entries, [draft.awaiting.columnId]: cell } : draft.entries;
-    const recovered = { entries, touched: draft.touched || cell !== null };
+    const { columnId, via } = draft.awaiting;
+    const entries = { ...draft.entries };
+    if (picked) {
+      const unstored = { ...readUnstored(store, tableId, slot), [columnId]: undefined };
+      try {
+        entries[columnId] = await attachFile(store, tableId, picked, via);
+      } catch (error) {
+        unstored[columnId] = unstoredAfter(error, via, picked);
+      }
+      holdUnstored(store, tableId, slot, unstored);
+    }
+    const recovered = { entries, touched: draft.touched || picked !== null };
     holdDraft(store, tableId, slot, recovered);
     await writeDraft(store, tableId, slot, recovered);
   }

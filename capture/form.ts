@@ -1,6 +1,7 @@
-import { attachFile, isOnlyCopy } from '@/capture/attachments';
+import { attachFile } from '@/capture/attachments';
 import { resolveEntries } from '@/capture/entries';
 import type { DecimalMark } from '@/capture/numbers';
+import { holdUnstored, readUnstored, unstoredAfter, type UnstoredFiles } from '@/capture/unstored';
 import type { PickedFile } from '@/device/media';
 import { appendRecords } from '@/store/append';
 import { holdDraft, sealDraft, writeDraft } from '@/store/drafts';
@@ -31,19 +32,12 @@ export interface FormPlan {
   amends?: number;
 }
 
-/** A file that could not be stored. Its column can't be saved until the user tries again or lets it go. */
-export interface Unstored {
-  problem: string;
-  /** A photo or recording that exists nowhere else. */
-  kept?: { via: MediaOrigin['via']; picked: PickedFile };
-}
-
 export interface FormState {
   draft: Draft;
   errors: FieldErrors;
   /** The column whose file is being copied in. */
   attaching: string | null;
-  unstored: Record<string, Unstored | undefined>;
+  unstored: UnstoredFiles;
   /** Why the draft is not on the disk. It is still held in memory. */
   draftProblem: string | null;
   wasRestored: boolean;
@@ -62,15 +56,17 @@ export class Form extends Observable<FormState> {
     restored: Draft | null,
   ) {
     const draft = restored?.touched ? restored : startFrom(plan, restored?.entries);
-    super({ draft, errors: {}, attaching: null, unstored: {}, draftProblem: null, wasRestored: draft.touched });
+    const unstored = readUnstored(store, plan.table.id, plan.slot);
+    const errors = Object.fromEntries(Object.entries(unstored).map(([id, file]) => [id, file?.problem]));
+    super({ draft, errors, attaching: null, unstored, draftProblem: null, wasRestored: draft.touched });
     // A restored draft may so far have been held in memory alone.
     this.written = draft.touched ? null : draft;
   }
 
   set(columnId: string, entry: Entry | undefined): void {
-    const { draft, errors, unstored } = this.state;
+    const { draft } = this.state;
     const entries = { ...draft.entries, [columnId]: entry };
-    this.update({ errors: { ...errors, [columnId]: undefined }, unstored: { ...unstored, [columnId]: undefined } });
+    this.markUnstored(columnId, undefined);
     this.hold({ ...draft, entries, touched: Object.values(entries).some(Boolean) });
     if (entry && 'value' in entry) void this.flush();
     else this.timer ??= setTimeout(() => void this.flush(), DRAFT_DELAY_MS);
@@ -113,6 +109,7 @@ export class Form extends Observable<FormState> {
   }
 
   discard(): Promise<void> {
+    holdUnstored(this.store, this.plan.table.id, this.plan.slot, {});
     this.update({ errors: {}, unstored: {}, wasRestored: false });
     this.hold(startFrom(this.plan));
     return this.flush();
@@ -142,13 +139,7 @@ export class Form extends Observable<FormState> {
       this.set(columnId, await attachFile(this.store, this.plan.table.id, picked, via));
       return true;
     } catch (error) {
-      const { errors, unstored } = this.state;
-      const problem = messageOf(error);
-      const kept = isOnlyCopy(via) ? { via, picked } : undefined;
-      this.update({
-        errors: { ...errors, [columnId]: problem },
-        unstored: { ...unstored, [columnId]: { problem, kept } },
-      });
+      this.markUnstored(columnId, unstoredAfter(error, via, picked));
       return false;
     }
   }
@@ -173,6 +164,12 @@ export class Form extends Observable<FormState> {
     this.hold(next);
     for (const [id, entry] of changedMeanwhile) this.set(id, entry);
     return record ?? null;
+  }
+
+  private markUnstored(columnId: string, file: UnstoredFiles[string]): void {
+    const unstored = { ...this.state.unstored, [columnId]: file };
+    holdUnstored(this.store, this.plan.table.id, this.plan.slot, unstored);
+    this.update({ unstored, errors: { ...this.state.errors, [columnId]: file?.problem } });
   }
 
   private hold(draft: Draft): void {

@@ -56,6 +56,36 @@ test('a form survives the app being killed behind the camera, and gets its photo
   });
 });
 
+test('a recovered photo that finds the disk full is kept for another try, and the form says so', async () => {
+  const world = await World.open(COLUMNS);
+  const form = await formOf(world);
+  await new Promise((cameraOpened) => form.attach('photo', 'camera', () => new Promise(() => cameraOpened())));
+  await world.restart();
+  world.device.files.freeBytes = async () => 0;
+  await Promise.allSettled([recoverPhoto(world.store, { recoverPhoto: async () => world.pick('a photo') })]);
+  const restored = await formOf(world);
+  expect(await restored.save(false)).toBeNull();
+  expect(restored.state.errors.photo).toContain('full');
+  expect(await unsavedSlots(world.store, world.tableId)).toEqual(['new']);
+
+  world.device.files.freeBytes = async () => Infinity;
+  const { via, picked } = restored.state.unstored.photo.kept;
+  await restored.attach('photo', via, async () => picked);
+  expect((await restored.save(false)).values.$origin.photo).toMatchObject({ via: 'camera', bytes: 7 });
+});
+
+test('a photo that found the disk full is still offered after leaving the form, until it is let go', async () => {
+  const world = await World.open(COLUMNS);
+  world.device.files.freeBytes = async () => 0;
+  const form = await formOf(world);
+  await form.attach('photo', 'camera', async () => world.pick('a photo'));
+  const again = await formOf(world);
+  expect(again.state.unstored.photo?.kept.via).toBe('camera');
+  expect(again.state.errors.photo).toContain('full');
+  again.set('photo', undefined);
+  expect((await formOf(world)).state.unstored.photo).toBeUndefined();
+});
+
 test.each([true, false])(
   'Save waits for a file that is being copied, and saves nothing if it fails (%s)',
   async (hasRoom) => {
